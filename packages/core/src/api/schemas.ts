@@ -1,0 +1,14 @@
+import { z } from 'zod'
+
+/** Lower-cased, because ids are compared as strings as well as in the database. */
+export const idSchema = z.uuid().toLowerCase()
+export const idParamsSchema = z.object({ id: idSchema })
+export const instantSchema = z.iso.datetime()
+
+export type List<Item> = { items: Item[]; nextCursor: string | null }
+
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() })
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod'
+
+export const placeIdSchema = z.string().regex(/^[a-z0-9-]{1,120}$/, 'unknown_value')
+
+export const placeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  state: z.string(),
+  nameHi: z.string().nullable(),
+  stateHi: z.string(),
+})
+export type Place = z.infer<typeof placeSchema>
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+})

@@ -1,0 +1,22 @@
+import type { Country } from '../places/countries'
+
+export const MIN_AGE = 18
+export const MAX_AGE = 120
+
+/** A day as YYYY-MM-DD. It has no time zone, and sorts as text. */
+export type CalendarDate = string
+
+// Asia/Kolkata and Pacific/Honolulu. Neither has daylight saving, so a fixed offset is exact and
+// needs no time zone data, which Hermes may lack.
+const UTC_OFFSET_MINUTES: Record<Country, number> = { IN: 330, US: -600 }
+
+/** The date that has begun everywhere in the country, so that nobody comes of age early. */
+export function todayIn(country: Country, now: Date = new Date()): CalendarDate {
+  return new Date(now.getTime() + UTC_OFFSET_MINUTES[country] * 60_000).toISOString().slice(0, 10)
+}
+
+/** Comparing month and day as text puts a 29 February birthday on 1 March in common years. */
+export function ageOn(birthDate: CalendarDate, today: CalendarDate): number {
+  const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4))
+  return today.slice(5) < birthDate.slice(5) ? years - 1 : years
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod'
+import { hasContactDetails } from '../text/contact-details'
+import { lineSchema, textSchema } from '../text/schemas'
+import { DISABILITIES, INTERESTS, TALK_PREFERENCES } from './codes'
+
+export const NAME_LENGTH = { min: 2, max: 40 }
+export const BIO_LENGTH = { max: 1000 }
+export const MAX_INTERESTS = 15
+
+function withoutContactDetails(schema: z.ZodString): z.ZodString {
+  return schema.refine((text) => !hasContactDetails(text), 'contact_details')
+}
+
+function setOf<const Code extends string>(
+  codes: readonly Code[],
+  max: number = codes.length,
+): z.ZodArray<z.ZodEnum<{ [C in Code]: C }>> {
+  return z
+    .array(z.enum(codes))
+    .overwrite((chosen) => [...new Set(chosen)])
+    .max(max)
+}
+
+export const displayNameSchema = withoutContactDetails(lineSchema(NAME_LENGTH))
+export const bioSchema = withoutContactDetails(textSchema(BIO_LENGTH))
+export const birthDateSchema = z.iso.date('no_such_date')
+export const interestsSchema = setOf(INTERESTS, MAX_INTERESTS)
+export const disabilitiesSchema = setOf(DISABILITIES)
+export const talkPreferencesSchema = setOf(TALK_PREFERENCES)

@@ -1,0 +1,75 @@
+import { z } from 'zod'
+import { instantSchema } from '../api/schemas'
+import { connectionSchema } from '../connections/schemas'
+import { languageSchema } from '../languages'
+import { cardSchema } from '../people/schemas'
+import { countrySchema } from '../places/countries'
+import { placeIdSchema, placeSchema, positionSchema } from '../places/schemas'
+import {
+  ACCOUNT_STATUSES,
+  ACCOUNT_TYPES,
+  DISABILITIES,
+  GENDERS,
+  INTERESTS,
+  LOOKING_FOR,
+  TALK_PREFERENCES,
+} from './codes'
+import {
+  bioSchema,
+  birthDateSchema,
+  disabilitiesSchema,
+  displayNameSchema,
+  interestsSchema,
+  talkPreferencesSchema,
+} from './fields'
+
+export const newUserSchema = z.object({
+  role: z.enum(ACCOUNT_TYPES),
+  birthDate: birthDateSchema,
+  displayName: displayNameSchema,
+  country: countrySchema,
+  placeId: placeIdSchema,
+  geo: positionSchema.optional(),
+  gender: z.enum(GENDERS),
+  interests: interestsSchema,
+  disabilities: disabilitiesSchema.optional(),
+  hideDisabilities: z.boolean().optional(),
+  lookingFor: z.enum(LOOKING_FOR),
+  bio: bioSchema.optional(),
+  talkPreferences: talkPreferencesSchema.optional(),
+  language: languageSchema,
+})
+export type NewUser = z.output<typeof newUserSchema>
+
+/** A profile as someone who may see it gets it. */
+export const profileSchema = cardSchema.extend({
+  largePhotoUrl: z.string().nullable(),
+  photoDescription: z.string(),
+  gender: z.enum(GENDERS),
+  country: countrySchema,
+  city: z.string(),
+  place: placeSchema,
+  interests: z.array(z.enum(INTERESTS)),
+  disabilities: z.array(z.enum(DISABILITIES)),
+  lookingFor: z.enum(LOOKING_FOR),
+  bio: z.string(),
+  talkPreferences: z.array(z.enum(TALK_PREFERENCES)),
+  /** The pending or accepted connection between the two profiles. */
+  connection: connectionSchema.nullable(),
+})
+export type Profile = z.infer<typeof profileSchema>
+
+/** A person's own profile, with what only they may know. */
+export const userSchema = profileSchema.extend({
+  role: z.enum([...ACCOUNT_TYPES, 'moderator']),
+  /** What others see as `role`. It differs from `role` only for a moderator. */
+  accountType: z.enum(ACCOUNT_TYPES),
+  birthDate: z.string(),
+  placeId: z.string(),
+  hideDisabilities: z.boolean(),
+  paused: z.boolean(),
+  language: languageSchema,
+  status: z.enum(ACCOUNT_STATUSES),
+  createdAt: instantSchema,
+})
+export type User = z.infer<typeof userSchema>

@@ -1,0 +1,32 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme'
+import { z } from 'zod'
+import { isVisible, tidyLine, tidyText } from './tidy'
+
+/** Room for conjuncts and joined emoji, but not for endless marks stacked on one letter. */
+const UNITS_PER_CHARACTER = 8
+const LEAST_UNIT_CAP = 200
+
+type Bounds = { min?: number; max: number }
+
+function bounded(tidy: (text: string) => string, { min = 0, max }: Bounds): z.ZodString {
+  const hasEnough = (text: string): boolean => min <= 1 || [...text].length >= min
+  // A character is never shorter than a code unit, so short text needs no counting.
+  const fits = (text: string): boolean => text.length <= max || countGraphemes(text) <= max
+  return z
+    .string()
+    .max(Math.max(max * UNITS_PER_CHARACTER, LEAST_UNIT_CAP), { error: 'too_long', abort: true })
+    .overwrite(tidy)
+    .refine((text) => min === 0 || isVisible(text), { error: 'required', abort: true })
+    .refine(hasEnough, 'too_short')
+    .refine(fits, 'too_long')
+}
+
+/** One line. The maximum counts graphemes; the minimum counts code points, so श्री is a name. */
+export function lineSchema(bounds: Bounds): z.ZodString {
+  return bounded(tidyLine, bounds)
+}
+
+/** As `lineSchema`, keeping line breaks. */
+export function textSchema(bounds: Bounds): z.ZodString {
+  return bounded(tidyText, bounds)
+}
