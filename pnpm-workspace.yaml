@@ -84,6 +84,7 @@ catalog:
   fastify-type-provider-zod: ^7.0.0
   fs-native-extensions: ^1.6.0
   i18next: ^27.2.0
+  intl-pluralrules: ^2.0.1
   jest: ^29.7.0
   jest-expo: ~57.0.6
   lucide-react-native: ^1.89.0
@@ -93,6 +94,7 @@ catalog:
   rate-limiter-flexible: ^11.10.0
   react: 19.2.3
   react-dom: 19.2.3
+  react-error-boundary: ^6.0.0
   react-hook-form: ^7.95.0
   react-i18next: ^18.0.6
   react-native: 0.86.3
@@ -115,5 +117,6 @@ catalog:
   tsx: ^4.23.18
   unicode-segmenter: ^0.17.3
   vitest: ^4.1.12
+  workbox-build: ^7.4.1
   zod: ^4.7.3
   zustand: ^5.1.2

@@ -1,0 +1,55 @@
+import { auth } from './auth'
+import { blocks } from './blocks'
+import { calls } from './calls'
+import { chat } from './chat'
+import { codes } from './codes'
+import { common } from './common'
+import { connections } from './connections'
+import { deletion } from './deletion'
+import { errors } from './errors'
+import { groups } from './groups'
+import { moderation } from './moderation'
+import { navigation } from './navigation'
+import { notifications } from './notifications'
+import { onboarding } from './onboarding'
+import { outbox } from './outbox'
+import { passkeys } from './passkeys'
+import { photos } from './photos'
+import { profileFields } from './profile-fields'
+import { profiles } from './profiles'
+import { reports } from './reports'
+import { resources } from './resources'
+import { safety } from './safety'
+import { search } from './search'
+import { settings } from './settings'
+import { wards } from './wards'
+import { welcome } from './welcome'
+
+export const en = {
+  auth,
+  blocks,
+  calls,
+  chat,
+  codes,
+  common,
+  connections,
+  deletion,
+  errors,
+  groups,
+  moderation,
+  navigation,
+  notifications,
+  onboarding,
+  outbox,
+  passkeys,
+  photos,
+  profileFields,
+  profiles,
+  reports,
+  resources,
+  safety,
+  search,
+  settings,
+  wards,
+  welcome,
+}

@@ -1,0 +1,41 @@
+export type SignedOutParams = {
+  Welcome: undefined
+  SignIn: undefined
+}
+
+export type TabParams = {
+  Discover: undefined
+  Requests: undefined
+  Chats: undefined
+  Groups: undefined
+}
+
+/** Screens that open on top of whichever tab is showing. */
+export type DetailParams = {
+  Profile: { profileId: string }
+  Conversation: { channelId: string }
+  MyProfile: undefined
+  EditProfile: { part: string }
+  Wards: undefined
+  WardForm: { wardId?: string } | undefined
+  NewGroup: undefined
+  Group: { groupId: string }
+  Resources: undefined
+  Settings: undefined
+  Blocked: undefined
+  Passkeys: undefined
+  About: undefined
+  DeleteAccount: undefined
+  Moderation: undefined
+}
+
+export type RouteParams = SignedOutParams & TabParams & DetailParams
+
+export type TabName = keyof TabParams
+export type DetailName = keyof DetailParams
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}
