@@ -39,9 +39,10 @@ catalog:
   "@simplewebauthn/server": ^14.2.1
   "@socket.io/postgres-adapter": ^0.5.0
   "@tamagui/config": 3.3.3
-  "@tanstack/query-async-storage-persister": ^5.108.0
-  "@tanstack/react-query": ^5.108.0
-  "@tanstack/react-query-persist-client": ^5.108.0
+  # One version for the three, so that they share one query-core.
+  "@tanstack/query-async-storage-persister": 5.108.4
+  "@tanstack/react-query": 5.108.4
+  "@tanstack/react-query-persist-client": 5.108.4
   "@testing-library/react-native": ^14.2.0
   "@types/node": ^20.19.0
   "@types/nodemailer": ^8.0.2

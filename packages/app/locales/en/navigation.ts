@@ -1,1 +1,18 @@
-export const navigation = {} as const
+export const navigation = {
+  menu: 'Menu',
+  closeMenu: 'Close menu',
+  tabs: 'Main sections',
+  Discover: 'Discover',
+  Requests: 'Requests',
+  Chats: 'Chats',
+  Groups: 'Groups',
+  MyProfile: 'My profile',
+  Wards: 'People I care for',
+  Resources: 'Resources',
+  Settings: 'Settings',
+  Moderation: 'Moderation',
+  requestsWaiting_one: 'Requests, {{count}} waiting',
+  requestsWaiting_other: 'Requests, {{count}} waiting',
+  chatsUnread_one: 'Chats, {{count}} unread message',
+  chatsUnread_other: 'Chats, {{count}} unread messages',
+} as const

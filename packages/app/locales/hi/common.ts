@@ -1,3 +1,25 @@
 import type { Translation } from '../translation'
 
-export const common: Translation<'common'> = {}
+export const common: Translation<'common'> = {
+  back: 'वापस',
+  cancel: 'रद्द करें',
+  close: 'बंद करें',
+  done: 'हो गया',
+  edit: 'बदलें',
+  next: 'आगे',
+  remove: 'हटाएँ',
+  save: 'सहेजें',
+  saved: 'सहेज लिया गया।',
+  retry: 'फिर कोशिश करें',
+  loading: 'लोड हो रहा है…',
+  optional: 'ज़रूरी नहीं',
+  selected: 'चुना गया',
+  notSelected: 'नहीं चुना गया',
+  on: 'चालू',
+  off: 'बंद',
+  offline: 'आप ऑफ़लाइन हैं। सहेजी हुई जानकारी अब भी पढ़ी जा सकती है।',
+  backOnline: 'आप फिर से ऑनलाइन हैं।',
+  notLoaded: 'यह लोड नहीं हुआ',
+  notUpdated: 'नई जानकारी नहीं मिल पाई। यह पहले सहेजी हुई जानकारी है।',
+  openPhoneSettings: 'फ़ोन की सेटिंग खोलें',
+}

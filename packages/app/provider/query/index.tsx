@@ -1,0 +1,18 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { AppState } from 'react-native'
+import { onSignOut } from '../../stores/session'
+import { queryClient } from './client'
+
+onSignOut(() => queryClient.clear())
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  )
+  return () => subscription.remove()
+})
+
+export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+}

@@ -1,0 +1,79 @@
+import { AppState } from 'react-native'
+import { isOnline, onNetworkChange } from '../../stores/network'
+import { currentSignIn, endSignIn, onSignOut, renewAccessToken } from '../../stores/session'
+import { hasErrorCode } from '../../utils/api-error'
+import { socket } from '../../utils/socket'
+
+const FIRST_WAIT_MS = 500
+const LONGEST_WAIT_MS = 30_000
+
+/**
+ * Keeps the socket open for whoever is signed in, until the returned function is called. Socket.IO
+ * retries a dropped connection by itself, but not one that the server refused or closed.
+ */
+export function keepConnected(): () => void {
+  const signIn = currentSignIn()
+  let offeredToken = ''
+  let refusals = 0
+  let timer: ReturnType<typeof setTimeout> | undefined
+  let isStopped = false
+
+  function connectNow(): void {
+    clearTimeout(timer)
+    if (isStopped || socket.connected || !isOnline()) return
+    socket.disconnect().connect()
+  }
+
+  function connectLater(): void {
+    const wait = Math.min(FIRST_WAIT_MS * 2 ** refusals++, LONGEST_WAIT_MS)
+    clearTimeout(timer)
+    timer = setTimeout(connectNow, wait * (0.5 + Math.random() / 2))
+  }
+
+  async function onRefused({ message }: Error): Promise<void> {
+    if (socket.active || !signIn) return
+    if (message === 'suspended') return endSignIn(signIn, 'suspended')
+    try {
+      if (message === 'unauthorized') await renewAccessToken(signIn, offeredToken)
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthorized')) return endSignIn(signIn, 'expired')
+      if (hasErrorCode(error, 'suspended')) return endSignIn(signIn, 'suspended')
+    }
+    connectLater()
+  }
+
+  function onConnected(): void {
+    refusals = 0
+  }
+
+  function onClosed(reason: string): void {
+    if (reason === 'io server disconnect') connectLater()
+  }
+
+  function stop(): void {
+    if (isStopped) return
+    isStopped = true
+    clearTimeout(timer)
+    for (const stopWatching of watchers) stopWatching()
+    socket.off('connect', onConnected).off('connect_error', onRefused).off('disconnect', onClosed)
+    socket.disconnect()
+    // Socket.IO holds what was emitted while it was down, and would send it as the next account.
+    socket.sendBuffer = []
+  }
+
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') connectNow()
+  })
+  const watchers = [
+    () => foreground.remove(),
+    onNetworkChange((isBack) => (isBack ? connectNow() : socket.disconnect())),
+    onSignOut(stop),
+  ]
+  socket.auth = (offer) => {
+    offeredToken = signIn?.accessToken ?? ''
+    offer({ token: offeredToken })
+  }
+  socket.on('connect', onConnected).on('connect_error', onRefused).on('disconnect', onClosed)
+  connectNow()
+  return stop
+}

@@ -1,0 +1,137 @@
+import { refreshRoute, signOutRoute } from '@saathi/core/auth/routes'
+import type { SignedIn } from '@saathi/core/auth/schemas'
+import type { User } from '@saathi/core/profiles/schemas'
+import { create } from 'zustand'
+import { ApiError, hasErrorCode } from '../utils/api-error'
+import { sendRequest } from '../utils/http'
+import { vault } from '../utils/vault'
+import {
+  accountStorage,
+  closeAccountStorage,
+  openAccountStorage,
+  wipeAccountStorage,
+} from './account-storage'
+import { readSavedSignIn, type SavedSignIn, saveSignIn } from './saved-sign-in'
+
+export type SignOutReason = 'chosen' | 'expired' | 'suspended'
+
+/** One stay of one account. Work that began under it checks that it is still the current one. */
+export type SignIn = SavedSignIn & { renewal?: Promise<string> }
+
+type Session = {
+  accountId: string | null
+  /** Null until onboarding is done. */
+  me: User | null
+  signOutReason: SignOutReason | null
+}
+
+const ME_KEY = 'me'
+export const CACHE_KEY = 'cache'
+
+const signOutListeners = new Set<(reason: SignOutReason) => void>()
+let current: SignIn | null = null
+
+export const useSession = create<Session>(() => ({
+  accountId: null,
+  me: null,
+  signOutReason: null,
+}))
+
+export function currentSignIn(): SignIn | null {
+  return current
+}
+
+/** The signed-in user, on screens that show only after onboarding. */
+export function useMe(): User {
+  const me = useSession((session) => session.me)
+  if (!me) throw new Error('useMe needs a user who has finished onboarding.')
+  return me
+}
+
+export function setMe(me: User): void {
+  if (me.id !== current?.accountId) return
+  useSession.setState({ me })
+  void accountStorage.setItem(ME_KEY, JSON.stringify(me))
+}
+
+/** For what lives in memory outside an account store. It runs however the sign-in ends. */
+export function onSignOut(wipe: (reason: SignOutReason) => void): () => void {
+  signOutListeners.add(wipe)
+  return () => signOutListeners.delete(wipe)
+}
+
+async function enter(signIn: SignIn, knownUser?: User | null): Promise<void> {
+  await openAccountStorage(signIn.accountId)
+  if (knownUser !== undefined) await accountStorage.setItem(ME_KEY, JSON.stringify(knownUser))
+  const me: User | null = JSON.parse((await accountStorage.getItem(ME_KEY)) ?? 'null')
+  current = signIn
+  useSession.setState({ accountId: signIn.accountId, me, signOutReason: null })
+}
+
+function leave(reason: SignOutReason): void {
+  current = null
+  closeAccountStorage()
+  useSession.setState({ accountId: null, me: null, signOutReason: reason })
+  for (const listener of signOutListeners) listener(reason)
+}
+
+/** Takes up the saved sign-in, with no network, and follows a sign-out in another browser tab. */
+export async function restoreSession(): Promise<void> {
+  const saved = await readSavedSignIn()
+  if (saved) await enter(saved)
+  vault.onChangeElsewhere(async () => {
+    const elsewhere = await readSavedSignIn()
+    if (current && elsewhere?.accountId !== current.accountId) leave('chosen')
+  })
+}
+
+export async function startSession({ user, ...signIn }: SignedIn): Promise<void> {
+  await saveSignIn(signIn)
+  await enter(signIn, user)
+}
+
+/** Someone who did not choose to leave finds their unsent messages and drafts on their return. */
+export async function endSignIn(signIn: SignIn, reason: SignOutReason): Promise<void> {
+  if (signIn !== current) return
+  leave(reason)
+  await Promise.all([
+    vault.clear(),
+    wipeAccountStorage(signIn.accountId, reason === 'chosen' ? undefined : [ME_KEY, CACHE_KEY]),
+  ])
+}
+
+/** Another browser tab may have rotated the token since this one read it. */
+async function latestRefreshToken(signIn: SignIn): Promise<string> {
+  const saved = await readSavedSignIn()
+  return (saved?.accountId === signIn.accountId ? saved : signIn).refreshToken
+}
+
+/** Wipes the account from this device at once, also when the server cannot be told. */
+export async function signOut(): Promise<void> {
+  const signIn = current
+  if (!signIn) return
+  const refreshToken = await latestRefreshToken(signIn)
+  await endSignIn(signIn, 'chosen')
+  await sendRequest(signOutRoute, { body: { refreshToken } }).catch(() => undefined)
+}
+
+async function refresh(signIn: SignIn): Promise<string> {
+  const body = { refreshToken: await latestRefreshToken(signIn) }
+  const tokens = await sendRequest(refreshRoute, { body }).catch((error: unknown) => {
+    throw hasErrorCode(error, 'rate_limited') ? new ApiError('unavailable') : error
+  })
+  if (signIn !== current) throw new ApiError('unauthorized')
+  Object.assign(signIn, tokens)
+  await saveSignIn(signIn)
+  return signIn.accessToken
+}
+
+/** Every caller whose token was refused, the socket too, shares one refresh. */
+export async function renewAccessToken(signIn: SignIn, refusedToken: string): Promise<string> {
+  if (signIn !== current) throw new ApiError('unauthorized')
+  if (signIn.accessToken !== refusedToken) return signIn.accessToken
+  signIn.renewal ??= refresh(signIn).finally(() => {
+    signIn.renewal = undefined
+  })
+  return signIn.renewal
+}

@@ -1,0 +1,52 @@
+import type { Route, RouteInput, RouteOutput } from '@saathi/core/api/route'
+import { currentSignIn, endSignIn, renewAccessToken, type SignIn } from '../stores/session'
+import { ApiError, hasErrorCode } from './api-error'
+import { type AnyRequest, type RequestOptions, sendRequest } from './http'
+import { SERVER_URL } from './server-url'
+
+export { ApiError }
+
+type RouteWithoutInput = Route & { params?: undefined; body?: undefined }
+
+async function sendAs<R extends Route>(
+  signIn: SignIn,
+  route: R,
+  request: AnyRequest,
+): Promise<RouteOutput<R>> {
+  const usedToken = signIn.accessToken
+  try {
+    return await sendRequest(route, request, usedToken)
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthorized')) throw error
+    return sendRequest(route, request, await renewAccessToken(signIn, usedToken))
+  }
+}
+
+/** Calls a route as whoever is signed in. It rejects with an `ApiError`. */
+export function callApi<R extends RouteWithoutInput>(
+  route: R,
+  options?: Partial<RouteInput<R>> & RequestOptions,
+): Promise<RouteOutput<R>>
+export function callApi<R extends Route>(
+  route: R,
+  input: RouteInput<R> & RequestOptions,
+): Promise<RouteOutput<R>>
+export async function callApi(route: Route, request: AnyRequest = {}): Promise<unknown> {
+  if (route.access === 'public') return sendRequest(route, request)
+  const signIn = currentSignIn()
+  if (!signIn) throw new ApiError('unauthorized')
+
+  const answer = await sendAs(signIn, route, request).catch(async (error: unknown) => {
+    if (hasErrorCode(error, 'unauthorized')) await endSignIn(signIn, 'expired')
+    if (hasErrorCode(error, 'suspended')) await endSignIn(signIn, 'suspended')
+    throw signIn === currentSignIn() ? error : new ApiError('unauthorized')
+  })
+  // A slow answer for one account must not reach the screens of the next.
+  if (signIn !== currentSignIn()) throw new ApiError('unauthorized')
+  return answer
+}
+
+/** The full address of a path that the server gave, such as a photo's. */
+export function assetUrl(path: string): string {
+  return SERVER_URL + path
+}

@@ -1,0 +1,59 @@
+import { errorBodySchema } from '@saathi/core/api/errors'
+import { fillPath, type Route, type RouteOutput } from '@saathi/core/api/route'
+import axios, { type AxiosResponse } from 'axios'
+import { ApiError } from './api-error'
+import { SERVER_URL } from './server-url'
+
+const TIMEOUT_MS = 20_000
+const UPLOAD_TIMEOUT_MS = 120_000
+
+export type RequestOptions = { signal?: AbortSignal; formData?: FormData }
+export type AnyRequest = RequestOptions & { params?: unknown; query?: unknown; body?: unknown }
+
+export const http = axios.create({ baseURL: `${SERVER_URL}/api` })
+
+/** Several values are separated by commas, and an empty list is left out. */
+function toQueryParams(query: unknown): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(query ?? {}).map(([name, value]) => [
+      name,
+      Array.isArray(value) ? value.join(',') || undefined : value,
+    ]),
+  )
+}
+
+/** An answer that is not in the server's own form came from a proxy or a Wi-Fi sign-in page. */
+function toApiError(response: AxiosResponse | undefined): ApiError {
+  if (!response) return new ApiError('no_answer')
+  const { data: body } = errorBodySchema.safeParse(response.data)
+  if (!body) return new ApiError(response.status === 413 ? 'too_large' : 'unavailable')
+  const retryAfterSeconds = Number(response.headers['retry-after']) || undefined
+  return new ApiError(body.error.code, body.error.fields, retryAfterSeconds)
+}
+
+/** One request, with no refresh and no retry. */
+export async function sendRequest<R extends Route>(
+  route: R,
+  { params, query, body, formData, signal }: AnyRequest,
+  accessToken?: string,
+): Promise<RouteOutput<R>> {
+  const response = await http
+    .request({
+      method: route.method,
+      url: fillPath(route, params),
+      params: toQueryParams(query),
+      data: formData ?? body,
+      headers: {
+        Authorization: accessToken && `Bearer ${accessToken}`,
+        // Without this, axios on Android labels a form, or an empty body, as URL-encoded.
+        'Content-Type': formData ? 'multipart/form-data' : body !== undefined && 'application/json',
+      },
+      timeout: formData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      signal,
+    })
+    .catch((error: unknown) => {
+      throw axios.isAxiosError(error) && !signal?.aborted ? toApiError(error.response) : error
+    })
+  if (route.response && typeof response.data !== 'object') throw new ApiError('unavailable')
+  return route.response ? response.data : (undefined as RouteOutput<R>)
+}
