@@ -38,11 +38,15 @@ catalog:
   "@shopify/flash-list": 2.0.2
   "@simplewebauthn/server": ^14.2.1
   "@socket.io/postgres-adapter": ^0.5.0
-  "@tamagui/config": 3.3.3
   # One version for the three, so that they share one query-core.
   "@tanstack/query-async-storage-persister": 5.108.4
   "@tanstack/react-query": 5.108.4
   "@tanstack/react-query-persist-client": 5.108.4
+  "@tamagui/core": 3.3.3
+  "@tamagui/focus-scope": 3.3.3
+  "@tanstack/query-async-storage-persister": ^5.108.0
+  "@tanstack/react-query": ^5.108.0
+  "@tanstack/react-query-persist-client": ^5.108.0
   "@testing-library/react-native": ^14.2.0
   "@types/node": ^20.19.0
   "@types/nodemailer": ^8.0.2
@@ -58,6 +62,7 @@ catalog:
   emittery: ^1.2.1
   esbuild: ^0.28.2
   expo: ~57.0.34
+  expo-asset: ~57.0.22
   expo-audio: ~57.0.5
   expo-camera: ~57.0.6
   expo-constants: ~57.0.25
@@ -113,7 +118,6 @@ catalog:
   smtp-server: ^3.23.8
   socket.io: ^4.8.4
   socket.io-client: ^4.8.4
-  tamagui: 3.3.3
   test-renderer: ~1.2.0
   tsx: ^4.23.18
   unicode-segmenter: ^0.17.3

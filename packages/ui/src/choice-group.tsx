@@ -1,0 +1,139 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
+import { View } from 'react-native'
+import { Chip } from './chip'
+import { ChoiceRow } from './choice-row'
+import { FieldError } from './field-error'
+import { focusOn } from './focus/focus'
+import type { IconSource } from './icon'
+import { Wrap, YStack } from './stacks'
+import { Text } from './text'
+import { space } from './theme/metrics'
+import { webProps } from './web-props'
+
+export type Choice<Value> = {
+  value: Value
+  label: string
+  hint?: string
+  icon?: IconSource
+  isDisabled?: boolean
+}
+
+type GroupProps<Value> = {
+  label: string
+  /** For when a heading right above already says it. Screen readers still get it. */
+  isLabelHidden?: boolean
+  hint?: string
+  error?: string
+  options: readonly Choice<Value>[]
+  layout?: 'chips' | 'rows'
+  /** Lets a form move the focus here when the choice is missing. */
+  ref?: Ref<{ focus: () => void }>
+}
+
+type ChoicesProps<Value> = GroupProps<Value> & {
+  role: 'radio' | 'checkbox'
+  chosen: readonly Value[]
+  onChoose: (value: Value) => void
+}
+
+const arrowSteps: Record<string, number> = {
+  ArrowDown: 1,
+  ArrowRight: 1,
+  ArrowUp: -1,
+  ArrowLeft: -1,
+}
+
+function Choices<Value>({
+  role,
+  options,
+  chosen,
+  onChoose,
+  ...props
+}: ChoicesProps<Value>): ReactNode {
+  const nodes = useRef(new Map<Value, View | null>())
+  const enabled = options.filter((option) => !option.isDisabled)
+  const entry = enabled.find((option) => chosen.includes(option.value)) ?? enabled[0]
+  const isRows = props.layout === 'rows'
+  const Layout = isRows ? YStack : Wrap
+
+  function focus(option: Choice<Value> | undefined): void {
+    if (option) focusOn({ current: nodes.current.get(option.value) ?? null })
+  }
+  useImperativeHandle(props.ref, () => ({ focus: () => focus(entry) }))
+
+  function moveByArrow(event: KeyboardEvent, from: Choice<Value>): void {
+    const step = arrowSteps[event.key]
+    const next = step && enabled.at((enabled.indexOf(from) + step) % enabled.length)
+    if (!next) return
+    event.preventDefault()
+    focus(next)
+    if (role === 'radio') onChoose(next.value)
+  }
+
+  function renderOption(option: Choice<Value>): ReactNode {
+    const { value, hint, ...look } = option
+    const control = {
+      ...look,
+      role,
+      isSelected: chosen.includes(value),
+      isTabStop: role === 'checkbox' || option === entry,
+      onPress: () => onChoose(value),
+      onKey: (event: KeyboardEvent) => moveByArrow(event, option),
+      ref: (node: View | null) => void nodes.current.set(value, node),
+    }
+    const key = String(value)
+    return isRows ? (
+      <ChoiceRow key={key} hint={hint} {...control} />
+    ) : (
+      <Chip key={key} {...control} />
+    )
+  }
+
+  return (
+    <View
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={props.label}
+      style={{ gap: space.xs }}
+    >
+      {!props.isLabelHidden && (
+        <Text isBold {...webProps({ 'aria-hidden': true })}>
+          {props.label}
+        </Text>
+      )}
+      {props.hint ? (
+        <Text size='small' tone='muted'>
+          {props.hint}
+        </Text>
+      ) : null}
+      <Layout gap='xs'>{options.map(renderOption)}</Layout>
+      <FieldError message={props.error} />
+    </View>
+  )
+}
+
+/** One of several. On a keyboard it is one Tab stop, and the arrow keys choose. */
+export function RadioGroup<Value extends string | number>({
+  value,
+  onChange,
+  ...props
+}: GroupProps<Value> & {
+  value: NoInfer<Value> | null | undefined
+  onChange: (value: NoInfer<Value>) => void
+}): ReactNode {
+  const chosen = value === null || value === undefined ? [] : [value]
+  return <Choices {...props} role='radio' chosen={chosen} onChoose={onChange} />
+}
+
+export function CheckboxGroup<Value extends string | number>({
+  value,
+  onChange,
+  ...props
+}: GroupProps<Value> & {
+  value: readonly Value[]
+  onChange: (value: Value[]) => void
+}): ReactNode {
+  function toggle(option: Value): void {
+    onChange(value.includes(option) ? value.filter((one) => one !== option) : [...value, option])
+  }
+  return <Choices {...props} role='checkbox' chosen={value} onChoose={toggle} />
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { XStack } from './stacks'
+import { Text } from './text'
+
+/** Decoration: the label of whatever it sits in says the count. */
+export function CountBadge({ count }: { count: number }): ReactNode {
+  if (count <= 0) return null
+  return (
+    <XStack
+      aria-hidden
+      minWidth={22}
+      justifyContent='center'
+      paddingHorizontal={5}
+      borderRadius='pill'
+      borderWidth={1}
+      borderColor='onAccent'
+      backgroundColor='lime'
+    >
+      <Text isBold size='caption' tone='onAccent'>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </XStack>
+  )
+}

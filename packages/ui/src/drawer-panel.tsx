@@ -1,0 +1,95 @@
+import { FocusScope } from '@tamagui/focus-scope'
+import type { ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon, type IconSource } from './icon'
+import { OverlayHeader } from './overlay-header'
+import { YStack } from './stacks'
+import { Text } from './text'
+import { radius, space } from './theme/metrics'
+import { useColors } from './theme/use-colors'
+import { Touchable } from './touchable'
+import { webProps } from './web-props'
+
+export type DrawerItem = {
+  key: string
+  label: string
+  icon: IconSource
+  onPress: () => void
+  isCurrent?: boolean
+}
+
+type DrawerPanelProps = {
+  isOpen: boolean
+  title: string
+  items: readonly DrawerItem[]
+  onClose: () => void
+  /** Stands between the title and the items. */
+  children?: ReactNode
+}
+
+function ItemButton({ item }: { item: DrawerItem }): ReactNode {
+  const colors = useColors()
+  return (
+    <Touchable
+      label={item.label}
+      isCurrent={item.isCurrent}
+      onPress={item.onPress}
+      style={[
+        { borderRadius: radius.field },
+        item.isCurrent && { backgroundColor: colors.accentSoft },
+      ]}
+      contentStyle={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        padding: space.md,
+      }}
+    >
+      <Icon icon={item.icon} size={22} tone='accent' />
+      <Text isBold size='title' flex={1}>
+        {item.label}
+      </Text>
+    </Touchable>
+  )
+}
+
+const keepFocus = (move: { cancel: () => void }): void => move.cancel()
+
+/** A drawer's content. It is absent while closed, so that nothing can tab into it. */
+export function DrawerPanel({
+  isOpen,
+  title,
+  items,
+  onClose,
+  children,
+}: DrawerPanelProps): ReactNode {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  if (!isOpen) return <YStack flex={1} backgroundColor='sheet' />
+
+  return (
+    <FocusScope asChild trapped loop onMountAutoFocus={keepFocus} onUnmountAutoFocus={keepFocus}>
+      <View
+        role='dialog'
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        {...webProps({ onKeyUp: (event: KeyboardEvent) => event.key === 'Escape' && onClose() })}
+        style={{ flex: 1, backgroundColor: colors.sheet, paddingTop: insets.top }}
+      >
+        <ScrollView
+          contentContainerStyle={{ gap: space.sm, paddingBottom: insets.bottom + space.lg }}
+        >
+          <OverlayHeader title={title} onClose={onClose} />
+          {children}
+          <YStack gap='xxs' paddingHorizontal='xs'>
+            {items.map((item) => (
+              <ItemButton key={item.key} item={item} />
+            ))}
+          </YStack>
+        </ScrollView>
+      </View>
+    </FocusScope>
+  )
+}

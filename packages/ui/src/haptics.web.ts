@@ -1,0 +1,2 @@
+/** A browser can only buzz, which is no light tap. */
+export function tapLightly(): void {}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react'
+import { Icon, type IconSource } from './icon'
+import { Spinner } from './spinner'
+import type { Tone } from './text'
+import { TARGET_SIZE } from './theme/metrics'
+import type { ColorName } from './theme/palette'
+import { useColors } from './theme/use-colors'
+import { Touchable, type TouchableProps } from './touchable'
+
+type Variant = 'plain' | 'raised' | 'accent' | 'danger'
+
+type IconButtonProps = Pick<
+  TouchableProps,
+  'label' | 'onPress' | 'isBusy' | 'isDisabled' | 'isExpanded' | 'ref'
+> & { icon: IconSource; variant?: Variant; isLarge?: boolean }
+
+const looks: Record<Variant, { tone: Tone; fill?: ColorName; edge?: ColorName }> = {
+  plain: { tone: 'text' },
+  raised: { tone: 'text', fill: 'raised' },
+  accent: { tone: 'onAccent', fill: 'cyan', edge: 'accentEdge' },
+  danger: { tone: 'danger', fill: 'dangerSoft', edge: 'danger' },
+}
+
+export function IconButton({
+  icon,
+  variant = 'plain',
+  isLarge = false,
+  ...props
+}: IconButtonProps): ReactNode {
+  const colors = useColors()
+  const { tone, fill, edge } = looks[variant]
+  const size = isLarge ? 72 : TARGET_SIZE
+  return (
+    <Touchable
+      {...props}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        backgroundColor: fill && colors[fill],
+        borderWidth: edge ? 1.5 : 0,
+        borderColor: edge && colors[edge],
+      }}
+      contentStyle={{ alignItems: 'center' }}
+    >
+      {props.isBusy ? (
+        <Spinner tone={tone} />
+      ) : (
+        <Icon icon={icon} size={isLarge ? 30 : 23} tone={tone} />
+      )}
+    </Touchable>
+  )
+}

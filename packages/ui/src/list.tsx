@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { space } from './theme/metrics'
+
+export type ListProps<Item> = {
+  label: string
+  items: readonly Item[]
+  keyOf: (item: Item) => string
+  /** A phone reuses rows for other items: key any row that holds state by its item. */
+  renderItem: (item: Item, index: number) => ReactElement
+  /** Scrolls with the rows. */
+  header?: ReactElement | null
+  footer?: ReactElement | null
+  empty?: ReactElement | null
+  onEndReached?: () => void
+  /** Pull to refresh. It is never the only way, because it needs a drag. */
+  onRefresh?: () => void
+  isRefreshing?: boolean
+}
+
+export function List<Item>({ renderItem, ...props }: ListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      role='list'
+      aria-label={props.label}
+      data={props.items}
+      keyExtractor={props.keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={props.header}
+      ListFooterComponent={props.footer}
+      ListEmptyComponent={props.empty}
+      onEndReached={props.onEndReached}
+      onEndReachedThreshold={1}
+      onRefresh={props.onRefresh}
+      refreshing={props.isRefreshing ?? false}
+      // Left on, a row that arrives at the top would stay out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={{ paddingBottom: space.lg }}
+    />
+  )
+}

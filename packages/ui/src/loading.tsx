@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Spinner } from './spinner'
+import { useSpokenLanguage } from './spoken-language'
+import { Text } from './text'
+import { space } from './theme/metrics'
+
+export function Loading({ label }: { label: string }): ReactNode {
+  return (
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      {...useSpokenLanguage(label)}
+      style={{
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.sm,
+        padding: space.xl,
+      }}
+    >
+      <Spinner />
+      <Text aria-hidden size='small' tone='muted' textAlign='center'>
+        {label}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Icon, type IconSource } from './icon'
+import { Spoken } from './spoken'
+import { Wrap, XStack, YStack } from './stacks'
+import { Text } from './text'
+import { space } from './theme/metrics'
+import { useIsNarrow } from './theme/use-text-scale'
+import { Touchable, type TouchableProps } from './touchable'
+
+export type RowProps = Pick<TouchableProps, 'label' | 'ref'> & {
+  title: string
+  subtitle?: string
+  icon?: IconSource
+  leading?: ReactNode
+  /** Decoration only, such as a time or a count. Controls go in `actions`. */
+  trailing?: ReactNode
+  /** More lines under the title, such as `Facts`. */
+  children?: ReactNode
+  /** Buttons under the row, each a stop of its own. */
+  actions?: ReactNode
+  onPress?: () => void
+  role?: 'button' | 'link'
+  /** Drops the side padding, for a row inside a padded screen or sheet. */
+  isFlush?: boolean
+}
+
+export function Row({
+  label,
+  onPress,
+  role,
+  ref,
+  actions,
+  isFlush,
+  ...props
+}: RowProps): ReactNode {
+  const isNarrow = useIsNarrow()
+  const leading = props.icon ? <Icon icon={props.icon} size={22} tone='accent' /> : props.leading
+  // With very large text the words need the whole width, so the picture goes above them.
+  const isStacked = isNarrow && Boolean(props.leading)
+  const contentStyle = [styles.content, isStacked && styles.stacked, isFlush && styles.flush]
+  const content = (
+    <>
+      {isStacked ? (
+        <XStack justifyContent='space-between'>
+          {leading}
+          {props.trailing}
+        </XStack>
+      ) : (
+        leading
+      )}
+      <YStack flex={isStacked ? undefined : 1} gap={2}>
+        <Text isBold size='title'>
+          {props.title}
+        </Text>
+        {props.subtitle ? (
+          <Text size='small' tone='muted'>
+            {props.subtitle}
+          </Text>
+        ) : null}
+        {props.children}
+      </YStack>
+      {!isStacked && props.trailing}
+    </>
+  )
+
+  return (
+    <YStack>
+      {onPress ? (
+        <Touchable {...{ label, onPress, role, ref, contentStyle }} hasInnerRing={!isFlush}>
+          {content}
+        </Touchable>
+      ) : (
+        <Spoken {...{ label, ref, contentStyle }}>{content}</Spoken>
+      )}
+      {actions ? (
+        <Wrap paddingHorizontal={isFlush ? 0 : 'lg'} paddingBottom='md'>
+          {actions}
+        </Wrap>
+      ) : null}
+    </YStack>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xxs },
+  flush: { paddingHorizontal: 0 },
+})

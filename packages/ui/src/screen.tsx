@@ -1,0 +1,126 @@
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { FocusTarget } from './focus/focus'
+import { FocusScopeContext, useScreenFocus } from './focus/scope'
+import { Heading } from './heading'
+import { AboveKeyboard, FormScroll, OnKeyboard } from './keyboard/keyboard'
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header'
+import { Column, YStack } from './stacks'
+import { space } from './theme/metrics'
+import { useColors } from './theme/use-colors'
+import { useIsShort } from './theme/use-text-scale'
+
+export type ScreenProps = ScreenHeaderProps & {
+  children?: ReactNode
+  /** `scroll` pads and spaces its children, `flush` only scrolls, `fixed` is for a `List`. */
+  body?: 'scroll' | 'flush' | 'fixed'
+  /** Artwork. The title then stands centred under it, in place of the header bar. */
+  hero?: ReactNode
+  banner?: ReactNode
+  footer?: ReactNode
+  /** Whether the navigator shows this screen. Turning true again restores the focus. */
+  isActive?: boolean
+  /** The tab bar keeps clear of the home bar, so the screen above it need not. */
+  isAboveTabBar?: boolean
+  /** A new value counts as a new arrival, as for the steps of a form. */
+  focusKey?: string | number
+  /** Takes the focus on arrival in place of the heading, if it is there. */
+  arrival?: FocusTarget
+}
+
+export function Screen({
+  children,
+  body = 'scroll',
+  hero,
+  banner,
+  footer,
+  isActive = true,
+  isAboveTabBar = false,
+  focusKey,
+  arrival,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const scope = useScreenFocus({ isActive, focusKey, arrival })
+  const [footerHeight, setFooterHeight] = useState(0)
+  // With very large text, pinned bars would fill the screen, so they scroll with the content.
+  const isPinned = !useIsShort()
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom
+
+  const top = (
+    <>
+      {!hero && <ScreenHeader {...headerProps} headingRef={scope.heading} />}
+      {banner ? <Column paddingHorizontal='lg'>{banner}</Column> : null}
+    </>
+  )
+  const bottom = footer ? (
+    <View
+      style={{ backgroundColor: colors.page }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      <Column gap='sm' paddingHorizontal='lg' paddingVertical='md'>
+        {footer}
+      </Column>
+    </View>
+  ) : null
+
+  const fixedBody = (
+    <AboveKeyboard bottomInset={bottomInset}>
+      {top}
+      <Column flex={1}>{children}</Column>
+      {bottom}
+    </AboveKeyboard>
+  )
+  const scrollingBody = (
+    <>
+      {isPinned && top}
+      <FormScroll
+        key={focusKey}
+        bottomOffset={(isPinned ? footerHeight : 0) + space.xl * 2}
+        keyboardShouldPersistTaps='handled'
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        {!isPinned && top}
+        <Column
+          flexGrow={1}
+          paddingTop='xs'
+          paddingBottom='xl'
+          justifyContent={hero ? 'center' : 'flex-start'}
+          {...(body === 'scroll' && { gap: 'lg', paddingHorizontal: 'lg' })}
+        >
+          {hero ? (
+            <YStack gap='lg'>
+              {hero}
+              <Heading ref={scope.heading} level={1} size='display' textAlign='center'>
+                {headerProps.title}
+              </Heading>
+            </YStack>
+          ) : null}
+          {children}
+        </Column>
+        {!isPinned && bottom}
+      </FormScroll>
+      {isPinned && <OnKeyboard bottomInset={bottomInset}>{bottom}</OnKeyboard>}
+    </>
+  )
+
+  return (
+    <FocusScopeContext value={scope}>
+      <View
+        role='main'
+        style={{
+          flex: 1,
+          backgroundColor: colors.page,
+          paddingTop: insets.top,
+          paddingBottom: bottomInset,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
+      >
+        {body === 'fixed' ? fixedBody : scrollingBody}
+      </View>
+    </FocusScopeContext>
+  )
+}

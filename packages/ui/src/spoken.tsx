@@ -1,0 +1,43 @@
+import type { ReactNode, Ref } from 'react'
+import { Platform, type StyleProp, StyleSheet, Text, View, type ViewStyle } from 'react-native'
+import { useSpokenLanguage } from './spoken-language'
+import { webProps } from './web-props'
+
+type SpokenProps = {
+  label: string
+  children: ReactNode
+  style?: StyleProp<ViewStyle>
+  contentStyle?: StyleProp<ViewStyle>
+  ref?: Ref<View>
+}
+
+/** Things that cannot be pressed, which a screen reader takes as one stop and one sentence. */
+export function Spoken({ label, children, style, contentStyle, ref }: SpokenProps): ReactNode {
+  // Browsers ignore a label on an element with no role, so there the sentence is unseen text.
+  const isWeb = Platform.OS === 'web'
+  return (
+    <View
+      ref={ref}
+      style={style}
+      {...(isWeb ? {} : { accessible: true, 'aria-label': label })}
+      {...useSpokenLanguage(label)}
+      {...webProps({ dataSet: { ring: 'inside' } })}
+    >
+      {isWeb && <Text style={styles.unseen}>{label}</Text>}
+      <View aria-hidden style={contentStyle}>
+        {children}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  unseen: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0,
+    userSelect: 'none',
+  },
+})

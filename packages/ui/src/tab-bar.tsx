@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { CountBadge } from './count-badge'
+import { Icon, type IconSource } from './icon'
+import { YStack } from './stacks'
+import { Text } from './text'
+import { radius, space } from './theme/metrics'
+import { useColors } from './theme/use-colors'
+import { useIsNarrow } from './theme/use-text-scale'
+import { Touchable } from './touchable'
+
+export type Tab = {
+  key: string
+  label: string
+  icon: IconSource
+  count?: number
+  /** The label with its count, as a sentence: "Chats, 3 unread". */
+  spokenLabel?: string
+}
+
+type TabBarProps = {
+  label: string
+  tabs: readonly Tab[]
+  activeKey: string
+  onSelect: (key: string) => void
+}
+
+type TabButtonProps = { tab: Tab; isActive: boolean; onPress: () => void }
+
+function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
+  const colors = useColors()
+  // Four large words do not fit one line, so the tabs go two by two.
+  const isGrid = useIsNarrow()
+  const tone = isActive ? 'onAccent' : 'muted'
+  const count = tab.count ?? 0
+  return (
+    <Touchable
+      role='tab'
+      label={tab.spokenLabel ?? tab.label}
+      isChecked={isActive}
+      onPress={onPress}
+      style={[
+        isGrid ? styles.gridTab : styles.tab,
+        isActive && { backgroundColor: colors.cyan, borderColor: colors.accentEdge },
+      ]}
+      contentStyle={isGrid ? styles.gridContent : styles.content}
+    >
+      <YStack>
+        {isGrid && count > 0 ? (
+          <CountBadge count={count} />
+        ) : (
+          <Icon icon={tab.icon} size={isGrid ? 15 : 22} tone={tone} />
+        )}
+        {!isGrid && (
+          <YStack position='absolute' top={-4} left='70%' width={60} alignItems='flex-start'>
+            <CountBadge count={count} />
+          </YStack>
+        )}
+      </YStack>
+      <Text size='caption' tone={tone} isBold={isActive && !isGrid} textAlign='center'>
+        {tab.label}
+      </Text>
+    </Touchable>
+  )
+}
+
+/** The pill takes its own room under the screen, so it never covers content or a focus ring. */
+export function TabBar({ label, tabs, activeKey, onSelect }: TabBarProps): ReactNode {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  return (
+    <View
+      role='navigation'
+      aria-label={label}
+      style={[
+        styles.dock,
+        { backgroundColor: colors.page, paddingBottom: Math.max(insets.bottom, space.sm) },
+      ]}
+    >
+      <View role='tablist' style={[styles.pill, { backgroundColor: colors.raised }]}>
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.key}
+            tab={tab}
+            isActive={tab.key === activeKey}
+            onPress={() => onSelect(tab.key)}
+          />
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const shape = { borderRadius: radius.pill, borderWidth: 1.5, borderColor: 'transparent' }
+
+const styles = StyleSheet.create({
+  dock: { alignItems: 'center', paddingHorizontal: space.sm, paddingTop: space.xxs },
+  pill: {
+    width: '100%',
+    maxWidth: 460,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: space.xxs,
+    borderRadius: radius.pill + space.xxs,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.14)',
+  },
+  tab: { ...shape, flex: 1 },
+  gridTab: { ...shape, minWidth: '45%', flexGrow: 1 },
+  content: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.xxs },
+  gridContent: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+})

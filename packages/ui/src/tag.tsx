@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { Icon, type IconSource } from './icon'
+import { XStack } from './stacks'
+import { Text } from './text'
+
+type TagProps = { label: string; icon?: IconSource; tone?: keyof typeof fills }
+
+const fills = {
+  text: 'raised',
+  accent: 'accentSoft',
+  limeText: 'limeSoft',
+  danger: 'dangerSoft',
+} as const
+
+/** A chip that only tells: it has no outline, because it cannot be pressed. */
+export function Tag({ label, icon, tone = 'text' }: TagProps): ReactNode {
+  return (
+    <XStack
+      alignSelf='flex-start'
+      maxWidth='100%'
+      gap='xs'
+      paddingHorizontal='sm'
+      paddingVertical='xs'
+      borderRadius='chip'
+      backgroundColor={fills[tone]}
+    >
+      {icon && <Icon icon={icon} size={16} tone={tone} />}
+      <Text size='small' tone={tone} flexShrink={1}>
+        {label}
+      </Text>
+    </XStack>
+  )
+}

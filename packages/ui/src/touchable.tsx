@@ -1,0 +1,91 @@
+import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react'
+import { Platform, Pressable, type StyleProp, View, type ViewStyle } from 'react-native'
+import { useUi } from './context'
+import { FocusScopeContext, rememberPress } from './focus/scope'
+import { useSpokenLanguage } from './spoken-language'
+import { TARGET_SIZE } from './theme/metrics'
+import { webProps } from './web-props'
+
+type Role = 'button' | 'link' | 'checkbox' | 'radio' | 'switch' | 'tab'
+
+export type TouchableProps = {
+  /** All that a screen reader says of it: the children are hidden from readers. */
+  label: string
+  onPress: () => void
+  children: ReactNode
+  role?: Role
+  isChecked?: boolean
+  isExpanded?: boolean
+  isCurrent?: boolean
+  isDisabled?: boolean
+  /** Ignores presses but, unlike a disabled control, keeps the focus. */
+  isBusy?: boolean
+  /** Draws the focus ring inside, for a control that reaches the edge of the screen. */
+  hasInnerRing?: boolean
+  isTabStop?: boolean
+  onKey?: (event: KeyboardEvent) => void
+  /** How it sits in its parent, and its shape. */
+  style?: StyleProp<ViewStyle>
+  /** How its children are laid out. */
+  contentStyle?: StyleProp<ViewStyle>
+  ref?: Ref<View>
+}
+
+function useRoleProps(role: Role, isChecked: boolean | undefined): object {
+  const { language, labels } = useUi()
+  if (isChecked === undefined) return { role }
+  if (role === 'tab') return { role, 'aria-selected': isChecked }
+  if (Platform.OS !== 'ios' || language === 'en') return { role, 'aria-checked': isChecked }
+  // On an iPhone, React Native says "checkbox" and "checked" in English whatever the language.
+  return { role: 'button', 'aria-valuetext': isChecked ? labels.selected : labels.notSelected }
+}
+
+/** What every control is built on: name, role, state, target size, keys and pressed look. */
+export function Touchable({ role = 'button', ref, ...props }: TouchableProps): ReactNode {
+  const target = useRef<View>(null)
+  const scope = use(FocusScopeContext)
+  useImperativeHandle(ref, () => target.current as View, [])
+
+  function press(): void {
+    if (props.isBusy || props.isDisabled) return
+    rememberPress({ target, scope })
+    props.onPress()
+  }
+
+  function onKeyDown(event: KeyboardEvent): void {
+    props.onKey?.(event)
+    // react-native-web takes Space on buttons only, and leaves Enter on a link to the browser.
+    const isOurs = role === 'link' ? event.key === 'Enter' : role !== 'button' && event.key === ' '
+    if (!isOurs) return
+    event.preventDefault()
+    if (!event.repeat) press()
+  }
+
+  return (
+    <Pressable
+      ref={target}
+      aria-label={props.label}
+      aria-busy={props.isBusy}
+      aria-expanded={props.isExpanded}
+      disabled={props.isDisabled}
+      onPress={press}
+      {...useRoleProps(role, props.isChecked)}
+      {...useSpokenLanguage(props.label)}
+      {...webProps({
+        onKeyDown,
+        tabIndex: props.isTabStop === false || props.isDisabled ? -1 : 0,
+        'aria-current': props.isCurrent ? 'page' : undefined,
+        dataSet: { ring: props.hasInnerRing ? 'inside' : undefined },
+      })}
+      style={({ pressed }) => [
+        { minHeight: TARGET_SIZE, minWidth: TARGET_SIZE, maxWidth: '100%' },
+        props.style,
+        (pressed || props.isDisabled) && { opacity: props.isDisabled ? 0.45 : 0.65 },
+      ]}
+    >
+      <View aria-hidden style={[{ flexGrow: 1, justifyContent: 'center' }, props.contentStyle]}>
+        {props.children}
+      </View>
+    </Pressable>
+  )
+}

@@ -1,0 +1,6 @@
+import { Platform } from 'react-native'
+
+/** Attributes that react-native-web passes to the page and that a phone does not know. */
+export function webProps(props: object): object {
+  return Platform.OS === 'web' ? props : {}
+}
