@@ -44,9 +44,6 @@ catalog:
   "@tanstack/react-query-persist-client": 5.108.4
   "@tamagui/core": 3.3.3
   "@tamagui/focus-scope": 3.3.3
-  "@tanstack/query-async-storage-persister": ^5.108.0
-  "@tanstack/react-query": ^5.108.0
-  "@tanstack/react-query-persist-client": ^5.108.0
   "@testing-library/react-native": ^14.2.0
   "@types/node": ^20.19.0
   "@types/nodemailer": ^8.0.2
