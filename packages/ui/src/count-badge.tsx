@@ -3,7 +3,7 @@ import { XStack } from './stacks'
 import { Text } from './text'
 
 /** Decoration: the label of whatever it sits in says the count. */
-export function CountBadge({ count }: { count: number }): ReactNode {
+export function CountBadge({ count, max = 99 }: { count: number; max?: number }): ReactNode {
   if (count <= 0) return null
   return (
     <XStack
@@ -17,7 +17,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
       backgroundColor='lime'
     >
       <Text isBold size='caption' tone='onAccent'>
-        {count > 99 ? '99+' : count}
+        {count > max ? `${max}+` : count}
       </Text>
     </XStack>
   )

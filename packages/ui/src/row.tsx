@@ -67,7 +67,11 @@ export function Row({
   return (
     <YStack>
       {onPress ? (
-        <Touchable {...{ label, onPress, role, ref, contentStyle }} hasInnerRing={!isFlush}>
+        <Touchable
+          {...{ label, onPress, role, ref, contentStyle }}
+          isRetold
+          hasInnerRing={!isFlush}
+        >
           {content}
         </Touchable>
       ) : (

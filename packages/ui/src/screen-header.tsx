@@ -32,7 +32,13 @@ export function ScreenHeader(props: ScreenHeaderProps & { headingRef: Ref<View> 
         </YStack>
       </XStack>
       {props.trailing ? (
-        <XStack marginLeft='auto' maxWidth='100%' flexWrap='wrap' justifyContent='flex-end'>
+        <XStack
+          marginLeft='auto'
+          gap='xxs'
+          maxWidth='100%'
+          flexWrap='wrap'
+          justifyContent='flex-end'
+        >
           {props.trailing}
         </XStack>
       ) : null}

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react'
-import { Platform, type StyleProp, StyleSheet, Text, View, type ViewStyle } from 'react-native'
+import { Platform, type StyleProp, View, type ViewStyle } from 'react-native'
 import { useSpokenLanguage } from './spoken-language'
+import { UnseenText } from './unseen-text'
 import { webProps } from './web-props'
 
 type SpokenProps = {
@@ -23,21 +24,10 @@ export function Spoken({ label, children, style, contentStyle, ref }: SpokenProp
       {...useSpokenLanguage(label)}
       {...webProps({ dataSet: { ring: 'inside' } })}
     >
-      {isWeb && <Text style={styles.unseen}>{label}</Text>}
+      {isWeb && <UnseenText>{label}</UnseenText>}
       <View aria-hidden style={contentStyle}>
         {children}
       </View>
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  unseen: {
-    position: 'absolute',
-    width: 1,
-    height: 1,
-    overflow: 'hidden',
-    opacity: 0,
-    userSelect: 'none',
-  },
-})

@@ -30,13 +30,14 @@ type TabButtonProps = { tab: Tab; isActive: boolean; onPress: () => void }
 
 function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
   const colors = useColors()
-  // Four large words do not fit one line, so the tabs go two by two.
+  // Four large words do not fit one line, so the tabs go two by two, without icons.
   const isGrid = useIsNarrow()
   const tone = isActive ? 'onAccent' : 'muted'
   const count = tab.count ?? 0
   return (
     <Touchable
       role='tab'
+      isRetold={count > 0}
       label={tab.spokenLabel ?? tab.label}
       isChecked={isActive}
       onPress={onPress}
@@ -46,19 +47,17 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
       ]}
       contentStyle={isGrid ? styles.gridContent : styles.content}
     >
-      <YStack>
-        {isGrid && count > 0 ? (
-          <CountBadge count={count} />
-        ) : (
-          <Icon icon={tab.icon} size={isGrid ? 15 : 22} tone={tone} />
-        )}
-        {!isGrid && (
+      {isGrid ? (
+        <CountBadge count={count} max={9} />
+      ) : (
+        <YStack>
+          <Icon icon={tab.icon} size={22} tone={tone} />
           <YStack position='absolute' top={-4} left='70%' width={60} alignItems='flex-start'>
             <CountBadge count={count} />
           </YStack>
-        )}
-      </YStack>
-      <Text size='caption' tone={tone} isBold={isActive && !isGrid} textAlign='center'>
+        </YStack>
+      )}
+      <Text size='caption' tone={tone} isBold={isActive} textAlign='center'>
         {tab.label}
       </Text>
     </Touchable>
@@ -106,7 +105,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.14)',
   },
   tab: { ...shape, flex: 1 },
-  gridTab: { ...shape, minWidth: '45%', flexGrow: 1 },
+  gridTab: { ...shape, minWidth: '35%', flexGrow: 1 },
   content: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.xxs },
   gridContent: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 })

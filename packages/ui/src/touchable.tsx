@@ -4,6 +4,7 @@ import { useUi } from './context'
 import { FocusScopeContext, rememberPress } from './focus/scope'
 import { useSpokenLanguage } from './spoken-language'
 import { TARGET_SIZE } from './theme/metrics'
+import { UnseenText } from './unseen-text'
 import { webProps } from './web-props'
 
 type Role = 'button' | 'link' | 'checkbox' | 'radio' | 'switch' | 'tab'
@@ -14,6 +15,8 @@ export type TouchableProps = {
   onPress: () => void
   children: ReactNode
   role?: Role
+  /** The label retells what is shown in other words. On the web it is then the control's text. */
+  isRetold?: boolean
   isChecked?: boolean
   isExpanded?: boolean
   isCurrent?: boolean
@@ -44,6 +47,7 @@ function useRoleProps(role: Role, isChecked: boolean | undefined): object {
 export function Touchable({ role = 'button', ref, ...props }: TouchableProps): ReactNode {
   const target = useRef<View>(null)
   const scope = use(FocusScopeContext)
+  const isLabelText = Platform.OS === 'web' && props.isRetold
   useImperativeHandle(ref, () => target.current as View, [])
 
   function press(): void {
@@ -64,7 +68,7 @@ export function Touchable({ role = 'button', ref, ...props }: TouchableProps): R
   return (
     <Pressable
       ref={target}
-      aria-label={props.label}
+      aria-label={isLabelText ? undefined : props.label}
       aria-busy={props.isBusy}
       aria-expanded={props.isExpanded}
       disabled={props.isDisabled}
@@ -83,6 +87,7 @@ export function Touchable({ role = 'button', ref, ...props }: TouchableProps): R
         (pressed || props.isDisabled) && { opacity: props.isDisabled ? 0.45 : 0.65 },
       ]}
     >
+      {isLabelText && <UnseenText>{props.label}</UnseenText>}
       <View aria-hidden style={[{ flexGrow: 1, justifyContent: 'center' }, props.contentStyle]}>
         {props.children}
       </View>

@@ -35,6 +35,7 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
       <style>{`
         html, body { background: ${page}; color-scheme: ${theme} }
         body { -webkit-font-smoothing: antialiased }
+        button { text-align: start }
         h1, h2 { margin: 0 }
         html :focus-visible { outline: 3px solid ${accent}; outline-offset: 2px }
         html [data-ring='inside']:focus-visible { outline-offset: -3px }
