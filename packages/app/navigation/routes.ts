@@ -1,6 +1,7 @@
 export type SignedOutParams = {
   Welcome: undefined
   SignIn: undefined
+  Suspended: undefined
 }
 
 export type TabParams = {
@@ -39,3 +40,6 @@ declare global {
     interface RootParamList extends RouteParams {}
   }
 }
+
+/** The first screen of each tab's stack. Code reaches it by the name of its tab. */
+export const TAB_HOME = 'Home'

@@ -1,0 +1,68 @@
+import type { ExpoConfig } from 'expo/config'
+import { version } from '../../package.json'
+import english from './locales/en.json'
+
+const DEEP_TEAL = '#003239'
+const appId = process.env.APP_ID ?? 'org.saathi.app'
+const serverUrl = process.env.EXPO_PUBLIC_API_URL
+const { CFBundleDisplayName: name, ...permissionTexts } = english.ios
+
+const config: ExpoConfig = {
+  name,
+  slug: 'saathi',
+  scheme: 'saathi',
+  version,
+  // A phone that is fixed to a wheelchair cannot be turned.
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', hi: './locales/hi.json' },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    infoPlist: permissionTexts,
+    associatedDomains: serverUrl ? [`webcredentials:${new URL(serverUrl).hostname}`] : [],
+  },
+  android: {
+    package: appId,
+    // Cached chats and profiles stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark-white.png',
+      backgroundColor: DEEP_TEAL,
+    },
+    blockedPermissions: [
+      'ACCESS_FINE_LOCATION',
+      'READ_EXTERNAL_STORAGE',
+      'RECEIVE_BOOT_COMPLETED',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((permission) => `android.permission.${permission}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    './plugins/without-remote-push',
+    '@config-plugins/react-native-webrtc',
+    ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    ['expo-camera', { barcodeScannerEnabled: false }],
+    'expo-image-picker',
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/mark-white.png', color: DEEP_TEAL }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: DEEP_TEAL },
+    ],
+  ],
+}
+
+export default config

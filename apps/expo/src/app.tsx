@@ -1,0 +1,24 @@
+import { onDemand } from '@saathi/app/components/on-demand'
+import { Provider } from '@saathi/app/provider'
+import { useSession } from '@saathi/app/stores/session'
+import type { ReactNode } from 'react'
+import { SignedOutNavigator } from './navigators/signed-out'
+import { loadSharedScript } from './shared-script'
+
+const AccountNavigator = onDemand(async () => {
+  await loadSharedScript()
+  return (await import('./navigators/account')).AccountNavigator
+})
+
+function Root(): ReactNode {
+  const accountId = useSession((session) => session.accountId)
+  return accountId ? <AccountNavigator key={accountId} /> : <SignedOutNavigator />
+}
+
+export function App(): ReactNode {
+  return (
+    <Provider>
+      <Root />
+    </Provider>
+  )
+}

@@ -1,0 +1,48 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { getFocusedRouteNameFromRoute, type ParamListBase } from '@react-navigation/native'
+import { MainTabBar } from '@saathi/app/features/menu/main-tab-bar'
+import { TAB_HOME } from '@saathi/app/navigation/routes'
+import type { ComponentProps, ReactNode } from 'react'
+import { detailScreens, tabScreens } from './screens'
+import { ScreenStack } from './stack'
+
+const Tabs = createBottomTabNavigator<ParamListBase>()
+
+/** Going to a tab by its name ends on its first screen, also from inside that tab. */
+function routerOf(tabName: string): ComponentProps<typeof ScreenStack>['router'] {
+  return (original) => ({
+    getStateForAction(state, action, options) {
+      const target = action.type === 'NAVIGATE' && action.payload
+      if (target && 'name' in target && target.name === tabName) {
+        return { ...state, index: 0, routes: state.routes.slice(0, 1) }
+      }
+      return original.getStateForAction(state, action, options)
+    },
+  })
+}
+
+const tabStacks = Object.entries(tabScreens).map(([name, home]) => {
+  const screens = { [TAB_HOME]: home, ...detailScreens }
+  const router = routerOf(name)
+  return { name, Stack: (): ReactNode => <ScreenStack screens={screens} router={router} /> }
+})
+
+function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const tab = state.routes[state.index]
+  if (!tab || (getFocusedRouteNameFromRoute(tab) ?? TAB_HOME) !== TAB_HOME) return null
+  return <MainTabBar activeName={tab.name} onSelect={(name) => navigation.navigate(name)} />
+}
+
+export function TabsNavigator(): ReactNode {
+  return (
+    <Tabs.Navigator
+      backBehavior='history'
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, popToTopOnBlur: true }}
+    >
+      {tabStacks.map(({ name, Stack }) => (
+        <Tabs.Screen key={name} name={name} component={Stack} />
+      ))}
+    </Tabs.Navigator>
+  )
+}

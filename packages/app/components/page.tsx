@@ -1,0 +1,63 @@
+import { DrawerActions, useIsFocused, useNavigationState, useRoute } from '@react-navigation/native'
+import { Banner } from '@saathi/ui/banner'
+import { IconButton } from '@saathi/ui/icon-button'
+import { Screen, type ScreenProps } from '@saathi/ui/screen'
+import { YStack } from '@saathi/ui/stacks'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import Menu from 'lucide-react-native/icons/menu'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAppNavigation } from '../navigation/hooks'
+import { TAB_HOME } from '../navigation/routes'
+import { useHardwareBack } from '../navigation/use-hardware-back'
+import { useIsOnline } from '../stores/network'
+
+export type PageProps = Omit<ScreenProps, 'leading' | 'isActive' | 'isAboveTabBar'> & {
+  /** What Back does, Android's too, when that is not leaving the screen: as in a form's steps. */
+  onBack?: () => void
+}
+
+function LeadingButton({ onBack }: Pick<PageProps, 'onBack'>): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  if (onBack) return <IconButton label={t('common.back')} icon={ArrowLeft} onPress={onBack} />
+  return (
+    <IconButton
+      label={t('navigation.menu')}
+      icon={Menu}
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  )
+}
+
+/** A screen in a navigator, with its Back or Menu button and the offline banner. */
+export function Page({ onBack, banner, ...props }: PageProps): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const route = useRoute()
+  const isOnline = useIsOnline()
+  const isFirst = useNavigationState((state) => state.routes[0]?.key === route.key)
+  const isTabHome = route.name === TAB_HOME
+  const goBack = onBack ?? (isFirst ? undefined : () => navigation.goBack())
+
+  useHardwareBack(onBack)
+  useEffect(() => navigation.setOptions({ title: props.title }), [navigation, props.title])
+
+  const banners = (
+    <YStack gap='xs' paddingBottom='xs'>
+      {!isOnline && <Banner isSilent icon={WifiOff} message={t('common.offline')} />}
+      {banner}
+    </YStack>
+  )
+
+  return (
+    <Screen
+      {...props}
+      isActive={useIsFocused()}
+      isAboveTabBar={isTabHome}
+      leading={goBack || isTabHome ? <LeadingButton onBack={goBack} /> : undefined}
+      banner={banner || !isOnline ? banners : undefined}
+    />
+  )
+}

@@ -1,0 +1,22 @@
+import { type Tab, TabBar } from '@saathi/ui/tab-bar'
+import Compass from 'lucide-react-native/icons/compass'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
+import UsersRound from 'lucide-react-native/icons/users-round'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+type MainTabBarProps = { activeName: string; onSelect: (name: string) => void }
+
+export function MainTabBar({ activeName, onSelect }: MainTabBarProps): ReactNode {
+  const { t } = useTranslation()
+  const tabs: Tab[] = [
+    { key: 'Discover', label: t('navigation.Discover'), icon: Compass },
+    { key: 'Requests', label: t('navigation.Requests'), icon: UserRoundPlus },
+    { key: 'Chats', label: t('navigation.Chats'), icon: MessageCircle },
+    { key: 'Groups', label: t('navigation.Groups'), icon: UsersRound },
+  ]
+  return (
+    <TabBar label={t('navigation.tabs')} tabs={tabs} activeKey={activeName} onSelect={onSelect} />
+  )
+}

@@ -1,0 +1,45 @@
+import { announce } from '@saathi/ui/announce'
+import * as SplashScreen from 'expo-splash-screen'
+import { t } from 'i18next'
+import { type ReactNode, useEffect, useState } from 'react'
+import { CrashGuard } from '../components/crash-guard'
+import { onNetworkChange } from '../stores/network'
+import { usePreferences } from '../stores/preferences'
+import { restoreSession } from '../stores/session'
+import { startI18n } from './i18n/language'
+import { QueryProvider } from './query'
+import { ThemeProvider } from './theme'
+
+void SplashScreen.preventAutoHideAsync()
+
+async function readDevice(): Promise<void> {
+  await usePreferences.persist.rehydrate()
+  await Promise.allSettled([startI18n(), restoreSession()])
+}
+
+function Started({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => {
+    SplashScreen.hide()
+    return onNetworkChange((isOnline) =>
+      announce(t(isOnline ? 'common.backOnline' : 'common.offline')),
+    )
+  }, [])
+  return <CrashGuard>{children}</CrashGuard>
+}
+
+/** The splash stays until the language, the theme and the saved sign-in have been read. */
+export function Provider({ children }: { children: ReactNode }): ReactNode {
+  const [isReady, setIsReady] = useState(false)
+  useEffect(() => {
+    void readDevice().then(() => setIsReady(true))
+  }, [])
+  if (!isReady) return null
+
+  return (
+    <ThemeProvider>
+      <QueryProvider>
+        <Started>{children}</Started>
+      </QueryProvider>
+    </ThemeProvider>
+  )
+}

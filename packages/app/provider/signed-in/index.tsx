@@ -1,0 +1,13 @@
+import { type ReactNode, useEffect } from 'react'
+import { followChanges } from './follow-changes'
+import { keepConnected } from './keep-connected'
+import { useFreshMe } from './use-fresh-me'
+
+/** Runs for an active user who has finished onboarding. Each engine returns the way to stop it. */
+export function SignedInProvider({ children }: { children: ReactNode }): ReactNode {
+  useFreshMe()
+  useEffect(followChanges, [])
+  useEffect(keepConnected, [])
+
+  return <>{children}</>
+}

@@ -1,0 +1,23 @@
+import { UiProvider } from '@saathi/ui/provider'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useLanguage } from '../i18n/language'
+import { useThemeName } from './use-theme-name'
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation()
+  const theme = useThemeName()
+  const labels = {
+    close: t('common.close'),
+    cancel: t('common.cancel'),
+    selected: t('common.selected'),
+    notSelected: t('common.notSelected'),
+  }
+  return (
+    <UiProvider theme={theme} language={useLanguage()} labels={labels}>
+      <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </UiProvider>
+  )
+}
