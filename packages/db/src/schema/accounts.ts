@@ -1,0 +1,26 @@
+import { LANGUAGES } from '@saathi/core/languages'
+import { ACCOUNT_STATUSES } from '@saathi/core/profiles/codes'
+import { sql } from 'drizzle-orm'
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { createdAt, instant } from './columns'
+
+/** Someone who has proved an email address. The user and their own profile share its id. */
+export const accounts = pgTable(
+  'accounts',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null once erased. */
+    email: text().unique(),
+    language: text({ enum: LANGUAGES }).notNull().default('en'),
+    // Kept apart, so that deleting and restoring an account cannot shed a suspension.
+    suspendedAt: instant(),
+    deletedAt: instant(),
+    status: text({ enum: ACCOUNT_STATUSES })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when suspended_at is not null then 'suspended' when deleted_at is not null then 'deleted' else 'active' end`,
+      ),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.deletedAt).where(sql`deleted_at is not null`)],
+)

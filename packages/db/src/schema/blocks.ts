@@ -1,0 +1,21 @@
+import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
+import { createdAt } from './columns'
+import { users } from './users'
+
+/** Between whole accounts, wards included. */
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId, table.blockerId),
+  ],
+)

@@ -1,0 +1,36 @@
+import { CHANNEL_KINDS } from '@saathi/core/chat/schemas'
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { createdAt } from './columns'
+import { profiles } from './profiles'
+import { users } from './users'
+
+export const channels = pgTable('channels', {
+  id: uuid().primaryKey().defaultRandom(),
+  kind: text({ enum: CHANNEL_KINDS }).notNull(),
+  /** A direct chat's two profile ids, sorted and joined, so that new buddies get their old chat. */
+  pair: text().unique(),
+  lastSeq: integer().notNull().default(0),
+  createdAt: createdAt(),
+})
+
+/** Who is in a chat. A group's members are its channel's members. */
+export const channelMembers = pgTable(
+  'channel_members',
+  {
+    channelId: uuid()
+      .notNull()
+      .references(() => channels.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The user's own profile, or the ward they are here for. */
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id),
+    /** The member sees only the messages after this one. */
+    joinedSeq: integer().notNull().default(0),
+    readSeq: integer().notNull().default(0),
+    joinedAt: createdAt(),
+  },
+  (table) => [primaryKey({ columns: [table.channelId, table.userId] }), index().on(table.userId)],
+)

@@ -1,0 +1,25 @@
+import { MESSAGE_KINDS } from '@saathi/core/chat/schemas'
+import { integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { channels } from './channels'
+import { createdAt } from './columns'
+
+export const messages = pgTable(
+  'messages',
+  {
+    channelId: uuid()
+      .notNull()
+      .references(() => channels.id, { onDelete: 'cascade' }),
+    seq: integer().notNull(),
+    id: uuid().notNull().defaultRandom(),
+    senderId: uuid().notNull(),
+    actingForWardId: uuid(),
+    clientId: uuid().notNull(),
+    kind: text({ enum: MESSAGE_KINDS }).notNull().default('text'),
+    text: text().notNull(),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.channelId, table.seq] }),
+    unique('messages_once_per_client_id').on(table.senderId, table.clientId),
+  ],
+)

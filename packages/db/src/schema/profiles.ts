@@ -1,0 +1,44 @@
+import {
+  DISABILITIES,
+  GENDERS,
+  INTERESTS,
+  LOOKING_FOR,
+  TALK_PREFERENCES,
+} from '@saathi/core/profiles/codes'
+import { sql } from 'drizzle-orm'
+import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { createdAt, instant } from './columns'
+import { users } from './users'
+
+/** A user's own profile, whose id is the user's, or one of their wards. */
+export const profiles = pgTable(
+  'profiles',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    displayName: text().notNull(),
+    /** For a ward, the date that makes them the given age on the day it was given. */
+    birthDate: date().notNull(),
+    /** The country's date when `birthDate` was written, which lets a constraint hold the age rule. */
+    ageCheckedOn: date().notNull(),
+    gender: text({ enum: GENDERS }).notNull(),
+    interests: text({ enum: INTERESTS }).array().notNull().default([]),
+    disabilities: text({ enum: DISABILITIES }).array().notNull().default([]),
+    hideDisabilities: boolean().notNull().default(false),
+    lookingFor: text({ enum: LOOKING_FOR }).notNull(),
+    bio: text().notNull().default(''),
+    talkPreferences: text({ enum: TALK_PREFERENCES }).array().notNull().default([]),
+    /** Random and new for each photo, so that its address cannot be guessed. */
+    photoId: uuid(),
+    photoDescription: text().notNull().default(''),
+    /** A removed ward's row stays, because chats point at it. */
+    removedAt: instant(),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    index().on(table.userId),
+    check('profiles_adults_only', sql`birth_date <= age_checked_on - interval '18 years'`),
+  ],
+)

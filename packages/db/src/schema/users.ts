@@ -1,0 +1,27 @@
+import { COUNTRIES } from '@saathi/core/places/countries'
+import { ACCOUNT_TYPES } from '@saathi/core/profiles/codes'
+import { sql } from 'drizzle-orm'
+import { boolean, check, date, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
+import { accounts } from './accounts'
+import { createdAt } from './columns'
+
+/** What an onboarded account shares with its wards: its type, its place and its standing. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => accounts.id),
+    role: text({ enum: ACCOUNT_TYPES }).notNull(),
+    country: text({ enum: COUNTRIES }).notNull(),
+    placeId: text().notNull(),
+    latCell: smallint().notNull(),
+    lngCell: smallint().notNull(),
+    verified: boolean().notNull().default(false),
+    paused: boolean().notNull().default(false),
+    /** The latest day of use, in UTC. It orders search results and is never shown. */
+    activeOn: date().notNull(),
+    createdAt: createdAt(),
+  },
+  () => [check('users_two_countries', sql`country in ('IN', 'US')`)],
+)

@@ -1,0 +1,21 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
+
+type Rows<Row> = { rows: Row[] }
+
+interface RowsResult extends PgQueryResultHKT {
+  type: Rows<this['row']>
+}
+
+/**
+ * Either database, or a transaction on it. Inside a transaction use only the transaction's handle:
+ * the embedded database has one connection, so the outer handle would wait forever.
+ */
+export type Db = PgDatabase<RowsResult>
+
+export type Database = {
+  db: Db
+  close: () => Promise<void>
+}
+
+/** A fault that the operator can mend, told in words meant for them. */
+export class OperatorError extends Error {}

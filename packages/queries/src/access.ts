@@ -1,0 +1,91 @@
+import { type SQL, sql } from 'drizzle-orm'
+import type { Db, IdSource } from './db'
+
+// The two questions that the product's safety rests on. Everything asks them here.
+
+/** Drizzle strips table names from the top level of a selected expression; nesting keeps them. */
+function condition(inner: SQL): SQL<boolean> {
+  return sql<boolean>`(${inner})`
+}
+
+export function isBlockedEitherWay(userId: IdSource, otherId: IdSource): SQL<boolean> {
+  return condition(sql`
+    exists (select from blocks b where b.blocker_id = ${userId} and b.blocked_id = ${otherId})
+    or exists (select from blocks b where b.blocker_id = ${otherId} and b.blocked_id = ${userId})`)
+}
+
+export function isActive(userId: IdSource): SQL<boolean> {
+  return condition(
+    sql`exists (select from accounts a where a.id = ${userId} and a.status = 'active')`,
+  )
+}
+
+export function areBuddies(userId: IdSource, otherId: IdSource): SQL<boolean> {
+  return condition(sql`exists (
+    select from connections k
+    where k.state = 'accepted'
+      and (k.from_user_id = ${userId} and k.to_user_id = ${otherId}
+        or k.from_user_id = ${otherId} and k.to_user_id = ${userId}))`)
+}
+
+export function shareGroup(userId: IdSource, otherId: IdSource): SQL<boolean> {
+  return condition(sql`exists (
+    select from channel_members mine
+    join groups g on g.channel_id = mine.channel_id
+    join channel_members theirs on theirs.channel_id = mine.channel_id
+    where mine.user_id = ${userId} and theirs.user_id = ${otherId})`)
+}
+
+export function shareCountry(userId: IdSource, otherId: IdSource): SQL<boolean> {
+  return condition(sql`
+    (select u.country from users u where u.id = ${userId})
+    = (select u.country from users u where u.id = ${otherId})`)
+}
+
+/** May this user see that account's profiles and photos? */
+export function maySee(viewerId: IdSource, userId: IdSource): SQL<boolean> {
+  return condition(sql`
+    ${isActive(userId)} and not ${isBlockedEitherWay(viewerId, userId)}
+    and (${shareCountry(viewerId, userId)}
+      or ${areBuddies(viewerId, userId)} or ${shareGroup(viewerId, userId)})`)
+}
+
+/**
+ * `maySee` turned inside out for search, whose index already holds only active accounts and is
+ * asked for one country: the accounts to leave out, with oneself and anyone one has reported.
+ */
+export function hiddenFromSearch(viewerId: IdSource): SQL {
+  return sql`(
+    select ${viewerId}::uuid as user_id
+    union all select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId}
+    union all select target_user_id from reports where reporter_id = ${viewerId})`
+}
+
+/** A group's chat is always open; a direct one while its two sides are buddies in good standing. */
+export function isOpen(channelId: IdSource): SQL<boolean> {
+  return condition(sql`
+    exists (
+      select from connections k
+      where k.channel_id = ${channelId} and k.state = 'accepted'
+        and ${isActive(sql`k.from_user_id`)} and ${isActive(sql`k.to_user_id`)}
+        and not ${isBlockedEitherWay(sql`k.from_user_id`, sql`k.to_user_id`)})
+    or exists (select from groups g where g.channel_id = ${channelId})`)
+}
+
+export function isMember(userId: IdSource, channelId: IdSource): SQL<boolean> {
+  return condition(sql`exists (
+    select from channel_members cm where cm.channel_id = ${channelId} and cm.user_id = ${userId})`)
+}
+
+/** May this user write or call in that channel? */
+export function mayWrite(userId: IdSource, channelId: IdSource): SQL<boolean> {
+  return condition(
+    sql`${isMember(userId, channelId)} and ${isActive(userId)} and ${isOpen(channelId)}`,
+  )
+}
+
+/** Asks one of the conditions above on its own. */
+export async function holds(db: Db, question: SQL<boolean>): Promise<boolean> {
+  return (await db.execute(sql`select 1 where ${question}`)).rows.length > 0
+}

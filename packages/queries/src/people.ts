@@ -1,0 +1,50 @@
+import { accounts } from '@saathi/db/schema/accounts'
+import { profiles } from '@saathi/db/schema/profiles'
+import { users } from '@saathi/db/schema/users'
+import { eq, sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
+import { maySee } from './access'
+import { type Db, isAnyOf } from './db'
+import type { ProfileRow, UserRow } from './users'
+
+export type PersonRow = {
+  profile: ProfileRow
+  user: UserRow
+  /** The name on the account's own profile: the caregiver's, for a ward. */
+  ownerName: string
+  /** The account is deleted, or the ward is removed. */
+  isDeleted: boolean
+  isVisible: boolean
+}
+
+const ownProfile = alias(profiles, 'own_profile')
+
+/** Any number of profiles in one query, each with whether this viewer may see it. */
+export async function loadPeople(
+  db: Db,
+  viewerId: string,
+  profileIds: readonly string[],
+): Promise<Map<string, PersonRow>> {
+  const rows = await db
+    .select({
+      profile: profiles,
+      user: users,
+      ownerName: ownProfile.displayName,
+      isDeleted: sql<boolean>`${accounts.deletedAt} is not null or ${profiles.removedAt} is not null`,
+      isVisible: sql<boolean>`${profiles.removedAt} is null and ${maySee(viewerId, users.id)}`,
+    })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .innerJoin(accounts, eq(accounts.id, profiles.userId))
+    .innerJoin(ownProfile, eq(ownProfile.id, profiles.userId))
+    .where(isAnyOf(profiles.id, profileIds))
+  return new Map(rows.map((row) => [row.profile.id, row]))
+}
+
+export async function findPerson(
+  db: Db,
+  viewerId: string,
+  profileId: string,
+): Promise<PersonRow | undefined> {
+  return (await loadPeople(db, viewerId, [profileId])).get(profileId)
+}

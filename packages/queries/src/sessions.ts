@@ -1,0 +1,77 @@
+import { accounts } from '@saathi/db/schema/accounts'
+import { grants, sessions } from '@saathi/db/schema/sessions'
+import { users } from '@saathi/db/schema/users'
+import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm'
+import type { AccountRow } from './accounts'
+import { type Db, only } from './db'
+import type { UserRow } from './users'
+
+export type GrantRow = typeof grants.$inferSelect
+export type Bearer = { grant: GrantRow; account: AccountRow; user: UserRow | null }
+
+export async function insertSession(db: Db, accountId: string): Promise<string> {
+  return only(await db.insert(sessions).values({ accountId }).returning({ id: sessions.id })).id
+}
+
+export async function insertGrant(db: Db, grant: typeof grants.$inferInsert): Promise<void> {
+  await db.insert(grants).values(grant)
+}
+
+export async function findBearer(
+  db: Db,
+  token: 'accessHash' | 'refreshHash',
+  hash: string,
+): Promise<Bearer | undefined> {
+  const [bearer] = await db
+    .select({ grant: grants, account: accounts, user: users })
+    .from(grants)
+    .innerJoin(sessions, eq(sessions.id, grants.sessionId))
+    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .leftJoin(users, eq(users.id, accounts.id))
+    .where(eq(grants[token], hash))
+  return bearer
+}
+
+/** False when the session has ended. It also makes the session's refreshes take turns. */
+export async function markSessionRefreshed(tx: Db, id: string): Promise<boolean> {
+  const changed = await tx
+    .update(sessions)
+    .set({ refreshedAt: new Date() })
+    .where(eq(sessions.id, id))
+    .returning({ id: sessions.id })
+  return changed.length > 0
+}
+
+/** Supersedes every grant of the session but the one in use and its successors. */
+export async function supersedeOtherGrants(
+  tx: Db,
+  { sessionId, refreshHash }: GrantRow,
+): Promise<void> {
+  await tx
+    .update(grants)
+    .set({ supersededAt: new Date() })
+    .where(
+      and(
+        eq(grants.sessionId, sessionId),
+        isNull(grants.supersededAt),
+        ne(grants.refreshHash, refreshHash),
+        sql`${grants.predecessorHash} is distinct from ${refreshHash}`,
+      ),
+    )
+}
+
+export async function deleteSession(db: Db, id: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, id))
+}
+
+export async function deleteSessionsOf(db: Db, accountId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.accountId, accountId))
+}
+
+export async function deleteIdleSessions(db: Db, refreshedBefore: Date): Promise<void> {
+  await db.delete(sessions).where(lt(sessions.refreshedAt, refreshedBefore))
+}
+
+export async function deleteSupersededGrants(db: Db, before: Date): Promise<void> {
+  await db.delete(grants).where(lt(grants.supersededAt, before))
+}
