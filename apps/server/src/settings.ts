@@ -1,0 +1,126 @@
+import { resolve } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import type { Settings } from '@saathi/api/settings'
+import { emailSchema } from '@saathi/core/auth/fields'
+import type { DatabaseLocation } from '@saathi/db/open'
+import { OperatorError } from '@saathi/db/types'
+import { z } from 'zod'
+
+export type Environment = Record<string, string | undefined>
+
+export type ServerSettings = Settings &
+  DatabaseLocation & {
+    port: number
+    host: string
+    logLevel: string
+    smtp?: { url: string; from: string }
+  }
+
+const wholeNumber = (max: number): z.ZodType<number, string> =>
+  z
+    .string()
+    .refine(
+      (text) => /^\d+$/.test(text) && Number(text) <= max,
+      `must be a whole number from 0 to ${max}`,
+    )
+    .transform(Number)
+
+const address = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be an address such as ${example}`, abort: true })
+
+const list = <Item extends z.ZodType<string, string>>(item: Item): z.ZodType<string[], string> =>
+  z
+    .string()
+    .transform((text) =>
+      text
+        .split(',')
+        .map((part) => part.trim())
+        .filter(Boolean),
+    )
+    .pipe(z.array(item) as z.ZodType<string[], string[]>)
+
+const email = z
+  .string()
+  .refine(
+    (text) => emailSchema.safeParse(text).success,
+    'must hold email addresses such as name@example.org',
+  )
+  .transform((text) => emailSchema.parse(text))
+
+const environmentSchema = z.object({
+  PORT: wholeNumber(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: address(/^https?$/, 'https://saathi.example.org')
+    .refine((url) => new URL(url).pathname === '/', 'must have no path')
+    .optional(),
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an email address')
+    .optional(),
+  CONTACT_EMAIL: email.optional(),
+  MODERATOR_EMAILS: list(email).default([]),
+  TURN_URLS: list(
+    z.string().regex(/^turns?:\S+$/, 'must hold addresses such as turn:example.org:3478'),
+  ).optional(),
+  TURN_SECRET: z.string().optional(),
+  TRUSTED_PROXIES: wholeNumber(9).default(0),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
+  WEB_DIR: z.string().default(fileURLToPath(new URL('../web', import.meta.url))),
+})
+
+function parse(environment: Environment): z.output<typeof environmentSchema> {
+  // A blank value, as an unfilled line of an env file gives, counts as unset.
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ])
+  const result = environmentSchema.safeParse(Object.fromEntries(given))
+  if (result.success) return result.data
+  throw new OperatorError(
+    result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}.`).join('\n'),
+  )
+}
+
+export function readSettings(environment: Environment): ServerSettings {
+  const env = parse(environment)
+  const publicUrl = new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`)
+  if (publicUrl.protocol === 'https:' && !env.SMTP_URL) {
+    throw new OperatorError(
+      'SMTP_URL: must be set when PUBLIC_URL is https, so that codes are mailed.',
+    )
+  }
+  if (env.TURN_URLS && !env.TURN_SECRET)
+    throw new OperatorError('TURN_SECRET: must be set with TURN_URLS.')
+  if (env.TURN_SECRET && !env.TURN_URLS)
+    throw new OperatorError('TURN_URLS: must be set with TURN_SECRET.')
+  const from = env.MAIL_FROM ?? `no-reply@${publicUrl.hostname}`
+
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    publicUrl: publicUrl.origin,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    smtp: env.SMTP_URL ? { url: env.SMTP_URL, from } : undefined,
+    contactEmail: env.CONTACT_EMAIL ?? env.MAIL_FROM?.match(/[^\s<]+@[^\s>]+/)?.[0],
+    moderatorEmails: env.MODERATOR_EMAILS,
+    turn:
+      env.TURN_URLS && env.TURN_SECRET
+        ? { urls: env.TURN_URLS, secret: env.TURN_SECRET }
+        : undefined,
+    trustedProxies: env.TRUSTED_PROXIES,
+    logLevel: env.LOG_LEVEL,
+    webDir: resolve(env.WEB_DIR),
+  }
+}

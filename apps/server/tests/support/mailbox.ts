@@ -1,0 +1,59 @@
+import { EventEmitter, once } from 'node:events'
+import PostalMime from 'postal-mime'
+import { SMTPServer } from 'smtp-server'
+import { freePort } from './ports'
+
+export type Mail = { to: string; subject: string; text: string }
+
+export type Mailbox = {
+  url: string
+  mails: Mail[]
+  /** The code in the oldest mail to this address that has not been taken, once it arrives. */
+  takeCode: (email: string) => Promise<string>
+  start: () => Promise<void>
+  stop: () => Promise<void>
+}
+
+/** A real SMTP server on loopback that keeps what it is sent. */
+export async function startMailbox(): Promise<Mailbox> {
+  const port = await freePort()
+  const mails: Mail[] = []
+  const taken = new Set<Mail>()
+  const arrivals = new EventEmitter().setMaxListeners(0)
+  let server: SMTPServer
+
+  const start = async (): Promise<void> => {
+    server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData: async (stream, { envelope }, done) => {
+        const { subject = '', text = '' } = await PostalMime.parse(
+          Buffer.concat(await stream.toArray()),
+        )
+        mails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })))
+        arrivals.emit('mail')
+        done()
+      },
+    })
+    // A killed server resets its connections.
+    server.on('error', () => {})
+    await once(server.listen(port, '127.0.0.1'), 'listening')
+  }
+
+  const takeCode = async (email: string): Promise<string> => {
+    const mail = mails.find((each) => each.to === email && !taken.has(each))
+    if (!mail) return once(arrivals, 'mail').then(() => takeCode(email))
+    taken.add(mail)
+    return String(mail.text.match(/\d{6}/))
+  }
+
+  await start()
+  return {
+    url: `smtp://127.0.0.1:${port}`,
+    mails,
+    takeCode,
+    start,
+    stop: () => new Promise((done) => server.close(done)),
+  }
+}

@@ -1,0 +1,50 @@
+import type { Access } from '@saathi/core/api/route'
+import type { AccountRow } from '@saathi/queries/accounts'
+import { findBearer } from '@saathi/queries/sessions'
+import { changeUser, type UserRow, updateUser } from '@saathi/queries/users'
+import { differenceInMinutes } from 'date-fns'
+import type { Services } from '../context'
+import { Refusal } from '../refusal'
+import type { Settings } from '../settings'
+import { hashSecret } from './secrets'
+
+export const ACCESS_TOKEN_MINUTES = 30
+
+/** The onboarded user behind a call. */
+export type Viewer = UserRow & { isModerator: boolean }
+
+export type Caller = { account: AccountRow; sessionId: string; viewer: Viewer | null }
+
+export function isModerator(settings: Settings, { email }: AccountRow): boolean {
+  return email !== null && settings.moderatorEmails.includes(email)
+}
+
+export function utcToday(): string {
+  return new Date().toISOString().slice(0, 10)
+}
+
+/** Asks the database on every call, so that a sign-out or a suspension holds at once everywhere. */
+export async function authenticate(
+  { db, settings }: Services,
+  token: unknown,
+  access: Exclude<Access, 'public'>,
+): Promise<Caller> {
+  const bearer =
+    typeof token === 'string' && (await findBearer(db, 'accessHash', hashSecret(token)))
+  if (!bearer || differenceInMinutes(new Date(), bearer.grant.createdAt) >= ACCESS_TOKEN_MINUTES) {
+    throw new Refusal('unauthorized')
+  }
+  const { account, user, grant } = bearer
+  if (account.status === 'suspended') throw new Refusal('suspended')
+  if (account.status === 'deleted' && access !== 'returning') throw new Refusal('forbidden')
+
+  const viewer = user && { ...user, isModerator: isModerator(settings, account) }
+  if (!viewer && (access === 'user' || access === 'moderator'))
+    throw new Refusal('onboarding_required')
+  if (access === 'moderator' && !viewer?.isModerator) throw new Refusal('forbidden')
+
+  const activeOn = utcToday()
+  if (user && user.activeOn < activeOn)
+    await changeUser(db, user.id, (tx) => updateUser(tx, user.id, { activeOn }))
+  return { account, sessionId: grant.sessionId, viewer }
+}

@@ -1,0 +1,75 @@
+import { randomInt } from 'node:crypto'
+import { CODE_DIGITS, CODE_LIFE_MINUTES } from '@saathi/core/auth/fields'
+import type { Language } from '@saathi/core/languages'
+import { type Db, takeTurn } from '@saathi/queries/db'
+import {
+  countWrongTry,
+  deleteCode,
+  findNthNewestCodeTime,
+  insertCode,
+  listUnusedCodes,
+  markCodeUsed,
+  type SignInCodeRow,
+} from '@saathi/queries/sign-in-codes'
+import { addHours, subMinutes } from 'date-fns'
+import type { Services } from '../context'
+import { Refusal, rateLimited } from '../refusal'
+import { hashSecret } from './secrets'
+
+export const CODES_PER_HOUR = { email: 5, networkHash: 1000 }
+export const WRONG_TRIES = 5
+
+const hashCode = (email: string, code: string): string => hashSecret(`${email} ${code}`)
+
+async function refuseOverLimit(
+  tx: Db,
+  by: keyof typeof CODES_PER_HOUR,
+  value: string,
+): Promise<void> {
+  await takeTurn(tx, value)
+  const oldest = await findNthNewestCodeTime(tx, by, value, CODES_PER_HOUR[by])
+  const waitMs = oldest ? addHours(oldest, 1).getTime() - Date.now() : 0
+  if (waitMs > 0) throw rateLimited(waitMs)
+}
+
+export async function sendCode(
+  { db, mailer, log }: Services,
+  { email, language, network }: { email: string; language: Language; network: string },
+): Promise<void> {
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0')
+  const networkHash = hashSecret(network)
+  const id = await db.transaction(async (tx) => {
+    await refuseOverLimit(tx, 'email', email)
+    await refuseOverLimit(tx, 'networkHash', networkHash)
+    return insertCode(tx, { email, language, networkHash, codeHash: hashCode(email, code) })
+  })
+  try {
+    await mailer.sendCode({ email, code, language })
+  } catch (error) {
+    // A code that never left must not use up one of the address's five.
+    await deleteCode(db, id)
+    log.error({ err: error }, 'a code could not be mailed')
+    throw new Refusal('unavailable')
+  }
+}
+
+/** Uses up the code if it is right. A wrong one counts against every code the address holds. */
+export function redeemCode(
+  db: Db,
+  email: string,
+  code: string,
+): Promise<SignInCodeRow | undefined> {
+  return db.transaction(async (tx) => {
+    await takeTurn(tx, email)
+    const unused = await listUnusedCodes(tx, email, subMinutes(new Date(), CODE_LIFE_MINUTES))
+    const live = unused.filter(({ wrongTries }) => wrongTries < WRONG_TRIES)
+    const match = live.find(({ codeHash }) => codeHash === hashCode(email, code))
+    if (match) await markCodeUsed(tx, match.id)
+    else
+      await countWrongTry(
+        tx,
+        live.map(({ id }) => id),
+      )
+    return match
+  })
+}

@@ -1,0 +1,10 @@
+import { registerAuth } from './auth/routes'
+import type { Context } from './context'
+import { registerHealth } from './health/routes'
+import { registerProfiles } from './profiles/routes'
+
+export const FEATURES: ((context: Context) => void)[] = [
+  registerHealth,
+  registerAuth,
+  registerProfiles,
+]

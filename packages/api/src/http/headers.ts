@@ -1,0 +1,25 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet'
+import type { Settings } from '../settings'
+
+export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
+  return {
+    strictTransportSecurity: publicUrl.startsWith('https:'),
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'"],
+        // React Native for Web and Tamagui write their styles into the page as they run.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // A chosen photo is read and resized in the page before it is sent.
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws'), 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  }
+}

@@ -1,0 +1,24 @@
+import { toFieldErrors } from '@saathi/core/api/field-errors'
+import type { FastifyInstance, FastifySchemaCompiler } from 'fastify'
+import type { z } from 'zod'
+import { Refusal } from '../refusal'
+
+export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
+  ({ schema, httpPart = 'body' }) =>
+  (input: unknown) => {
+    const result = schema.safeParse(input)
+    if (result.success) return { value: result.data }
+    // A path with a malformed id names nothing.
+    if (httpPart === 'params') return { error: new Refusal('not_found') }
+    return { error: new Refusal('invalid', toFieldErrors(result.error, httpPart)) }
+  }
+
+/** As Fastify's own parser, but many clients name JSON on calls that have no body. */
+export function parseJsonBodies(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parse(request, body, done)),
+  )
+}

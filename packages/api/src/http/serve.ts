@@ -1,0 +1,72 @@
+import { errorBodySchema } from '@saathi/core/api/errors'
+import type { ParsedInput, Route, RouteOutput } from '@saathi/core/api/route'
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+import { z } from 'zod'
+import { authenticate, type Caller, type Viewer } from '../auth/authenticate'
+import type { Services } from '../context'
+
+/** Calls a minute to one route: by one account, and by one network, which a whole town may share. */
+export const CALLS_PER_MINUTE = { account: 600, network: 6000 }
+
+type Identity<R extends Route> = R extends { access: 'public' }
+  ? unknown
+  : R extends { access: 'account' | 'returning' }
+    ? { caller: Caller }
+    : { viewer: Viewer }
+
+export type Call<R extends Route> = ParsedInput<R> &
+  Identity<R> & { request: FastifyRequest; reply: FastifyReply }
+
+/** A route without a response schema may send something that is not JSON through `reply`. */
+type Answer<R extends Route> = R extends { response: unknown } ? RouteOutput<R> : unknown
+
+export type Serve = <R extends Route>(
+  route: R,
+  handler: (call: Call<R>) => Promise<Answer<R>>,
+  options?: { rateLimit?: { max: number; timeWindow: number } },
+) => void
+
+export function createServe(app: FastifyInstance, services: Services, routes: Route[]): Serve {
+  const callers = new WeakMap<FastifyRequest, Caller>()
+
+  return (route, handler, options) => {
+    routes.push(route)
+    const { method, path, summary, params, query, body, response, access = 'user' } = route
+    const status = route.status ?? (response ? 200 : 204)
+    const isPublic = access === 'public'
+    const max = CALLS_PER_MINUTE[isPublic ? 'network' : 'account']
+
+    app.route({
+      method,
+      url: `/api${path}`,
+      schema: {
+        summary,
+        security: isPublic ? [] : [{ bearer: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { [status]: response ?? z.undefined(), default: errorBodySchema },
+      },
+      config: {
+        rateLimit: {
+          ...(options?.rateLimit ?? { max, timeWindow: 60_000 }),
+          ...(!isPublic && { keyGenerator: (request) => String(callers.get(request)?.account.id) }),
+        },
+      },
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store')
+        if (isPublic) return
+        const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
+        callers.set(request, await authenticate(services, token, access))
+      },
+      handler: async (request, reply) => {
+        const caller = callers.get(request)
+        const { params, query, body } = request
+        reply.status(status)
+        const call = { params, query, body, caller, viewer: caller?.viewer, request, reply }
+        const answer = await handler(call as unknown as Parameters<typeof handler>[0])
+        return response || answer === reply ? answer : reply.send()
+      },
+    })
+  }
+}

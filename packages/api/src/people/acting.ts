@@ -1,0 +1,16 @@
+import type { Db } from '@saathi/queries/db'
+import { findPerson, type PersonRow } from '@saathi/queries/people'
+import { Refusal } from '../refusal'
+
+/** The viewer's own profile, or the ward of theirs that they act for. */
+export async function loadActing(
+  db: Db,
+  viewerId: string,
+  actingForWardId?: string | null,
+): Promise<PersonRow> {
+  const acting = await findPerson(db, viewerId, actingForWardId ?? viewerId)
+  if (acting?.user.id !== viewerId || acting.isDeleted) {
+    throw new Refusal('not_found', { actingForWardId: 'unknown_value' })
+  }
+  return acting
+}

@@ -1,0 +1,29 @@
+import type { User } from '@saathi/core/profiles/schemas'
+import type { AccountRow } from '@saathi/queries/accounts'
+import { findPerson } from '@saathi/queries/people'
+import { isModerator } from '../auth/authenticate'
+import type { Services } from '../context'
+import { toProfile } from './present'
+
+/** An account's own view of itself, or null before onboarding. */
+export async function loadUser(
+  { db, settings }: Services,
+  account: AccountRow,
+): Promise<User | null> {
+  const self = await findPerson(db, account.id, account.id)
+  if (!self) return null
+  const { profile, user } = self
+  return {
+    ...toProfile(self, self, null),
+    role: isModerator(settings, account) ? 'moderator' : user.role,
+    accountType: user.role,
+    birthDate: profile.birthDate,
+    placeId: user.placeId,
+    disabilities: profile.disabilities,
+    hideDisabilities: profile.hideDisabilities,
+    paused: user.paused,
+    language: account.language,
+    status: account.status,
+    createdAt: user.createdAt.toISOString(),
+  }
+}

@@ -1,0 +1,107 @@
+import type { Server as HttpServer } from 'node:http'
+import { toFieldErrors } from '@saathi/core/api/field-errors'
+import {
+  type ClientEventName,
+  clientEvents,
+  type ServerListeners,
+} from '@saathi/core/realtime/events'
+import { Server, type ServerOptions, type Socket } from 'socket.io'
+import type { z } from 'zod'
+import { authenticate } from '../auth/authenticate'
+import type { Services } from '../context'
+import { toRefusal } from '../failures'
+import { Refusal } from '../refusal'
+import { type Delivery, sessionRoom, userRoom } from './hub'
+
+/** A larger frame closes the socket. */
+export const FRAME_LIMIT_BYTES = 256 * 1024
+
+type Incoming = Record<string, (payload: unknown) => void>
+type BetweenServers = { deliveries: (deliveries: Delivery[]) => void }
+type SocketData = { userId: string; sessionId: string }
+
+export type SocketServer = Server<Incoming, ServerListeners, BetweenServers, SocketData>
+export type UserSocket = Socket<Incoming, ServerListeners, BetweenServers, SocketData>
+export type AdapterFactory = ServerOptions['adapter']
+
+type Handler<Payload> = (payload: Payload, socket: UserSocket) => Promise<void> | void
+/** Answers a malformed payload or a thrown refusal. Without one, the client gets `refused`. */
+type Refuse = (refusal: Refusal, payload: unknown, socket: UserSocket) => void
+
+export type On = <Event extends ClientEventName>(
+  event: Event,
+  handler: Handler<z.output<(typeof clientEvents)[Event]>>,
+  refuse?: Refuse,
+) => void
+
+export function createSocketServer(server: HttpServer, adapter?: AdapterFactory): SocketServer {
+  return new Server(server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: FRAME_LIMIT_BYTES,
+    adapter,
+  })
+}
+
+/** Signs sockets in, checks each event against its schema and hands it to its feature. */
+export function handleSockets(
+  io: SocketServer,
+  services: Services,
+): { on: On; drain: () => Promise<void> } {
+  const handlers = new Map<string, { handler: Handler<never>; refuse?: Refuse }>()
+  const inFlight = new Set<Promise<void>>()
+  let isDraining = false
+
+  const dispatch = async (socket: UserSocket, event: string, payload: unknown): Promise<void> => {
+    const entry = handlers.get(event)
+    try {
+      if (!entry) throw new Refusal('not_found')
+      const parsed = clientEvents[event as ClientEventName].safeParse(payload)
+      if (!parsed.success) throw new Refusal('invalid', toFieldErrors(parsed.error, 'payload'))
+      await entry.handler(parsed.data as never, socket)
+    } catch (error) {
+      const refusal = toRefusal(error, services.log)
+      if (entry?.refuse) return entry.refuse(refusal, payload, socket)
+      socket.emit('refused', {
+        event: event.slice(0, 40),
+        code: refusal.code,
+        fields: refusal.fields,
+      })
+    }
+  }
+
+  io.use(async (socket, next) => {
+    try {
+      const { account, sessionId } = await authenticate(
+        services,
+        socket.handshake.auth.token,
+        'user',
+      )
+      socket.data = { userId: account.id, sessionId }
+      next()
+    } catch (error) {
+      const { code } = toRefusal(error, services.log)
+      next(Object.assign(new Error(code), { data: { code } }))
+    }
+  })
+
+  io.on('connection', (socket) => {
+    socket.join([userRoom(socket.data.userId), sessionRoom(socket.data.sessionId)])
+    socket.onAny((event: unknown, payload: unknown) => {
+      if (isDraining) return
+      const done = dispatch(socket, String(event), payload).finally(() => inFlight.delete(done))
+      inFlight.add(done)
+    })
+  })
+
+  return {
+    on: (event, handler, refuse) => void handlers.set(event, { handler, refuse }),
+    // Closing the transport, not the socket, is what makes a client reconnect by itself.
+    drain: async () => {
+      isDraining = true
+      await Promise.all(inFlight)
+      io.engine.close()
+      await io.sockets.adapter.close()
+    },
+  }
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config'
+
+const patience = {
+  testTimeout: 90_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 20_000 } },
+}
+const server = { ...patience, include: ['apps/server/tests/*.test.ts'] }
+const withCluster = { globalSetup: 'apps/server/tests/support/cluster-setup.ts' }
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'unit', ...patience, include: ['packages/*/tests/**/*.test.ts'] } },
+      { test: { name: 'embedded', ...server } },
+      { test: { name: 'postgres', ...server, ...withCluster } },
+      {
+        test: {
+          name: 'operations',
+          ...patience,
+          ...withCluster,
+          include: ['apps/server/tests/operations/*.test.ts'],
+        },
+      },
+    ],
+  },
+})
