@@ -10,6 +10,7 @@ import { ScreenStack } from './stack'
 
 async function preloadCoreScreens(): Promise<void> {
   for (const { component } of coreScreens) await component.preload()
+  performance.mark('core-screens-loaded')
 }
 
 function Gate({ name }: { name: keyof typeof gateScreens }): ReactNode {

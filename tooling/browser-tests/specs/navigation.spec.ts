@@ -1,0 +1,70 @@
+import { expectAccessible } from '../support/accessibility'
+import { expect, test } from '../support/fixtures'
+import { LARGE_TEXT } from '../support/open-app'
+import { goOffline, screenshot, title } from '../support/page'
+import { startScreenReader } from '../support/screen-reader'
+
+test('tabs and the drawer move focus, and Back and addresses follow', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({ as: await server.join() })
+  await expect(title(page)).toHaveText('Discover')
+  await expect(title(page)).toBeFocused()
+  await expect(page).toHaveURL('/discover')
+
+  await page.getByRole('tab', { name: 'Chats' }).click()
+  await expect(title(page)).toHaveText('Chats')
+  await expect(title(page)).toBeFocused()
+  await expect(page).toHaveTitle('Chats · Saathi')
+  await expectAccessible(page)
+
+  await page.getByRole('button', { name: 'Menu', exact: true }).click()
+  const menu = page.getByRole('dialog', { name: 'Menu' })
+  await expect(menu.getByRole('button')).toHaveText(['', 'My profile', 'Resources', 'Settings'])
+  await screenshot(page, 'drawer')
+  await expectAccessible(page)
+  await menu.getByRole('button', { name: 'Settings' }).click()
+  await expect(title(page)).toHaveText('Settings')
+  await expect(title(page)).toBeFocused()
+  await expect(page).toHaveURL('/settings')
+  await expect(page.getByRole('tablist')).toBeHidden()
+
+  await page.goBack()
+  await expect(title(page)).toHaveText('Chats')
+  await expect(page.getByRole('button', { name: 'Menu', exact: true })).toBeFocused()
+  await page.goBack()
+  await expect(title(page)).toHaveText('Discover')
+})
+
+test('an address opens its screen, with its tab behind it', async ({ server, openApp }) => {
+  const page = await openApp({ as: await server.join(), path: '/groups/new' })
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(title(page)).toHaveText('Groups')
+  await expect(page).toHaveURL('/groups')
+  await page.goto('/no/such/screen')
+  await expect(title(page)).toHaveText('Discover')
+})
+
+test('a screen reader stays inside the open drawer', async ({ server, openApp }) => {
+  const page = await openApp({ as: await server.join({ role: 'caregiver' }), ...LARGE_TEXT })
+  await page.getByRole('button', { name: 'Menu', exact: true }).click()
+  await screenshot(page, 'drawer-large')
+  const reader = await startScreenReader(page)
+  await reader.nextUntil('People I care for')
+  await reader.nextUntil('button, Settings')
+  await reader.nextUntil('button, My profile')
+  expect((await reader.log()).join('\n')).not.toMatch(/Discover|Chats/)
+  await page.keyboard.press('Escape')
+  await expect(page.getByRole('button', { name: 'Menu', exact: true })).toBeFocused()
+})
+
+test('the core screens open after the network is lost', async ({ server, openApp }) => {
+  const page = await openApp({ as: await server.join() })
+  await goOffline(page)
+  for (const name of ['Requests', 'Chats', 'Groups']) {
+    await page.getByRole('tab', { name }).click()
+    await expect(title(page)).toHaveText(name)
+    await expect(page.getByRole('main')).toContainText('You are offline')
+  }
+})
