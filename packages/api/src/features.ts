@@ -1,5 +1,6 @@
 import { registerAuth } from './auth/routes'
 import type { Context } from './context'
+import { registerGroups } from './groups/routes'
 import { registerHealth } from './health/routes'
 import { registerProfiles } from './profiles/routes'
 
@@ -7,4 +8,5 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerHealth,
   registerAuth,
   registerProfiles,
+  registerGroups,
 ]

@@ -55,15 +55,25 @@ CREATE TABLE "findable" (
 	"lng_cell" smallint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "group_invitations" (
+	"group_id" uuid NOT NULL,
+	"invitee_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_invitations_group_id_invitee_id_pk" PRIMARY KEY("group_id","invitee_id")
+);
+--> statement-breakpoint
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"channel_id" uuid NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"client_id" uuid,
 	"name" text NOT NULL,
 	"description" text NOT NULL,
 	"interest" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "groups_channelId_unique" UNIQUE("channel_id")
+	CONSTRAINT "groups_channelId_unique" UNIQUE("channel_id"),
+	CONSTRAINT "groups_once_per_client_id" UNIQUE("owner_id","client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -165,6 +175,9 @@ ALTER TABLE "connections" ADD CONSTRAINT "connections_from_profile_id_profiles_i
 ALTER TABLE "connections" ADD CONSTRAINT "connections_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_to_profile_id_profiles_id_fk" FOREIGN KEY ("to_profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_invitations" ADD CONSTRAINT "group_invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_invitations" ADD CONSTRAINT "group_invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_invitations" ADD CONSTRAINT "group_invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +195,8 @@ CREATE INDEX "connections_to_user_id_from_user_id_index" ON "connections" USING 
 CREATE INDEX "connections_channel_id_index" ON "connections" USING btree ("channel_id") WHERE state = 'accepted';--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_one_live_per_pair" ON "connections" USING btree (least(from_profile_id, to_profile_id),greatest(from_profile_id, to_profile_id)) WHERE state in ('pending', 'accepted');--> statement-breakpoint
 CREATE INDEX "findable_user_id_index" ON "findable" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "group_invitations_invitee_id_index" ON "group_invitations" USING btree ("invitee_id");--> statement-breakpoint
+CREATE INDEX "group_invitations_inviter_id_index" ON "group_invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "profiles_user_id_index" ON "profiles" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_target_user_id_index" ON "reports" USING btree ("reporter_id","target_user_id");--> statement-breakpoint
 CREATE INDEX "grants_session_id_index" ON "grants" USING btree ("session_id");--> statement-breakpoint

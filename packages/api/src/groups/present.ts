@@ -1,0 +1,28 @@
+import type { Group, GroupSummary } from '@saathi/core/groups/schemas'
+import type { Person } from '@saathi/core/people/schemas'
+import type { Db } from '@saathi/queries/db'
+import type { CountedGroup, GroupRow } from '@saathi/queries/groups'
+import { loadPeople } from '@saathi/queries/people'
+import { toPerson } from '../people/present'
+
+export function toGroupSummary(group: CountedGroup): GroupSummary {
+  return { ...group, createdAt: group.createdAt.toISOString() }
+}
+
+/** In the order of the ids. */
+export async function presentPeople(db: Db, viewerId: string, ids: string[]): Promise<Person[]> {
+  const people = await loadPeople(db, viewerId, ids)
+  return ids.flatMap((id) => people.get(id) ?? []).map(toPerson)
+}
+
+export async function presentGroup(
+  db: Db,
+  viewerId: string,
+  { group, memberIds }: { group: GroupRow; memberIds: string[] },
+): Promise<Group> {
+  return {
+    ...toGroupSummary({ ...group, memberCount: memberIds.length }),
+    memberIds,
+    members: await presentPeople(db, viewerId, memberIds),
+  }
+}

@@ -1,0 +1,65 @@
+import {
+  createGroupRoute,
+  getGroupRoute,
+  listGroupsRoute,
+  removeMemberRoute,
+} from '@saathi/core/groups/routes'
+import { lockAccounts } from '@saathi/queries/accounts'
+import { listInvitedIds } from '@saathi/queries/group-invitations'
+import {
+  findGroup,
+  findGroupByClientId,
+  insertGroup,
+  listGroups,
+  lockGroup,
+  removeMember,
+} from '@saathi/queries/groups'
+import type { Context } from '../context'
+import { Refusal } from '../refusal'
+import { registerInvitations } from './invitations'
+import { requireMembership } from './membership'
+import { presentGroup, toGroupSummary } from './present'
+import { registerSuccession } from './succession'
+
+const NEW_GROUPS = { max: 30, timeWindow: 3_600_000 }
+
+export function registerGroups(context: Context): void {
+  const { serve, db, hub } = context
+  registerInvitations(context)
+  registerSuccession(context)
+
+  serve(
+    createGroupRoute,
+    async ({ body, viewer }) => {
+      const group = await db.transaction(async (tx) => {
+        await lockAccounts(tx, [viewer.id])
+        const earlier = body.clientId && (await findGroupByClientId(tx, viewer.id, body.clientId))
+        return earlier || insertGroup(tx, { ...body, ownerId: viewer.id })
+      })
+      hub.changed([viewer.id], 'groups', 'channels')
+      return presentGroup(db, viewer.id, await requireMembership(db, viewer.id, group))
+    },
+    { rateLimit: NEW_GROUPS },
+  )
+
+  serve(listGroupsRoute, async ({ viewer }) => ({
+    items: (await listGroups(db, viewer.id)).map(toGroupSummary),
+    nextCursor: null,
+  }))
+
+  serve(getGroupRoute, async ({ params, viewer }) => {
+    const group = await findGroup(db, params.id)
+    return presentGroup(db, viewer.id, await requireMembership(db, viewer.id, group))
+  })
+
+  serve(removeMemberRoute, async ({ params: { id, userId }, viewer }) => {
+    const concerned = await db.transaction(async (tx) => {
+      const { group, memberIds } = await requireMembership(tx, viewer.id, await lockGroup(tx, id))
+      if (userId !== viewer.id && group.ownerId !== viewer.id) throw new Refusal('forbidden')
+      const invitedIds = await listInvitedIds(tx, group)
+      await removeMember(tx, group, userId)
+      return [...memberIds, ...invitedIds]
+    })
+    hub.changed(concerned, 'groups', 'channels')
+  })
+}

@@ -1,0 +1,21 @@
+import { listMemberIds, listOwnerlessGroups, lockGroup, passOnGroup } from '@saathi/queries/groups'
+import type { Context } from '../context'
+
+/** The longest member takes over from an owner who deletes their account. */
+export function registerSuccession({ db, hub, events, scheduler }: Context): void {
+  const passOnOwnerlessGroups = async (): Promise<void> => {
+    for (const { id, ownerId } of await listOwnerlessGroups(db)) {
+      const memberIds = await db.transaction(async (tx) => {
+        const group = await lockGroup(tx, id)
+        if (group?.ownerId !== ownerId) return []
+        await passOnGroup(tx, group)
+        return listMemberIds(tx, group)
+      })
+      hub.changed(memberIds, 'groups')
+    }
+  }
+
+  events.on(['account:closed', 'account:reopened'], passOnOwnerlessGroups)
+  // A server may stop between a deletion and its event.
+  scheduler.sweep(passOnOwnerlessGroups)
+}

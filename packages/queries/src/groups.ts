@@ -1,0 +1,127 @@
+import { accounts } from '@saathi/db/schema/accounts'
+import { channelMembers, channels } from '@saathi/db/schema/channels'
+import { groupInvitations, groups } from '@saathi/db/schema/groups'
+import { and, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm'
+import { type Db, only } from './db'
+
+export type GroupRow = typeof groups.$inferSelect
+export type CountedGroup = GroupRow & { memberCount: number }
+
+export const countedGroup = {
+  ...getTableColumns(groups),
+  memberCount: sql<number>`(
+    select count(*)::int from channel_members cm where cm.channel_id = groups.channel_id)`,
+}
+
+export async function findGroup(db: Db, id: string): Promise<GroupRow | undefined> {
+  return (await db.select().from(groups).where(eq(groups.id, id)))[0]
+}
+
+export async function findGroupByClientId(
+  db: Db,
+  ownerId: string,
+  clientId: string,
+): Promise<GroupRow | undefined> {
+  const isSame = and(eq(groups.ownerId, ownerId), eq(groups.clientId, clientId))
+  return (await db.select().from(groups).where(isSame))[0]
+}
+
+/** Locks its channel, so that joins, leaves and messages take turns. */
+export async function lockGroup(tx: Db, id: string): Promise<GroupRow | undefined> {
+  await tx
+    .select({ id: channels.id })
+    .from(channels)
+    .innerJoin(groups, eq(groups.channelId, channels.id))
+    .where(eq(groups.id, id))
+    .for('no key update', { of: channels })
+  return findGroup(tx, id)
+}
+
+export function listGroups(db: Db, userId: string): Promise<CountedGroup[]> {
+  return db
+    .select(countedGroup)
+    .from(groups)
+    .innerJoin(channelMembers, eq(channelMembers.channelId, groups.channelId))
+    .where(eq(channelMembers.userId, userId))
+    .orderBy(desc(channelMembers.joinedAt), groups.id)
+}
+
+/** The longest member comes first. */
+export async function listMemberIds(db: Db, { channelId }: GroupRow): Promise<string[]> {
+  const members = await db
+    .select({ userId: channelMembers.userId })
+    .from(channelMembers)
+    .where(eq(channelMembers.channelId, channelId))
+    .orderBy(channelMembers.joinedAt, channelMembers.userId)
+  return members.map(({ userId }) => userId)
+}
+
+export async function addMember(tx: Db, { channelId }: GroupRow, userId: string): Promise<void> {
+  const lastSeq = sql`(select last_seq from channels where id = ${channelId})`
+  await tx
+    .insert(channelMembers)
+    .values({ channelId, userId, profileId: userId, joinedSeq: lastSeq, readSeq: lastSeq })
+}
+
+export async function insertGroup(
+  tx: Db,
+  fields: Omit<typeof groups.$inferInsert, 'channelId'>,
+): Promise<GroupRow> {
+  const { id: channelId } = only(await tx.insert(channels).values({ kind: 'group' }).returning())
+  const group = only(
+    await tx
+      .insert(groups)
+      .values({ ...fields, channelId })
+      .returning(),
+  )
+  await addMember(tx, group, group.ownerId)
+  return group
+}
+
+/** Gives a locked group to its longest member who is still there, or deletes it if it is empty. */
+export async function passOnGroup(tx: Db, group: GroupRow): Promise<void> {
+  const [heir] = await tx
+    .select({ id: accounts.id })
+    .from(channelMembers)
+    .innerJoin(accounts, eq(accounts.id, channelMembers.userId))
+    .where(eq(channelMembers.channelId, group.channelId))
+    .orderBy(sql`${accounts.status} <> 'active'`, channelMembers.joinedAt, accounts.id)
+    .limit(1)
+  if (!heir) await tx.delete(channels).where(eq(channels.id, group.channelId))
+  else
+    await tx.update(groups).set({ ownerId: heir.id, clientId: null }).where(eq(groups.id, group.id))
+}
+
+/** Takes someone out of a locked group, with the invitations that they sent. */
+export async function removeMember(tx: Db, group: GroupRow, userId: string): Promise<void> {
+  await tx
+    .delete(channelMembers)
+    .where(and(eq(channelMembers.channelId, group.channelId), eq(channelMembers.userId, userId)))
+  await tx
+    .delete(groupInvitations)
+    .where(and(eq(groupInvitations.groupId, group.id), eq(groupInvitations.inviterId, userId)))
+  if (group.ownerId === userId) await passOnGroup(tx, group)
+}
+
+/** Groups whose owner has deleted their account, and that have someone to take over. */
+export async function listOwnerlessGroups(db: Db): Promise<Pick<GroupRow, 'id' | 'ownerId'>[]> {
+  const hasHeir = sql`exists (
+    select from channel_members cm join accounts a on a.id = cm.user_id
+    where cm.channel_id = groups.channel_id and a.status = 'active')`
+  return db
+    .select({ id: groups.id, ownerId: groups.ownerId })
+    .from(groups)
+    .innerJoin(accounts, eq(accounts.id, groups.ownerId))
+    .where(and(isNotNull(accounts.deletedAt), hasHeir))
+}
+
+/** For erasing an account. */
+export async function leaveAllGroups(tx: Db, userId: string): Promise<void> {
+  const joined = await listGroups(tx, userId)
+  // Messages lock their channels in this order too.
+  for (const { id } of joined.sort((a, b) => (a.channelId < b.channelId ? -1 : 1))) {
+    const group = await lockGroup(tx, id)
+    if (group) await removeMember(tx, group, userId)
+  }
+  await tx.delete(groupInvitations).where(eq(groupInvitations.inviteeId, userId))
+}
