@@ -1,4 +1,6 @@
 import { registerAuth } from './auth/routes'
+import { registerBlocks } from './blocks/routes'
+import { registerConnections } from './connections/routes'
 import type { Context } from './context'
 import { registerGroups } from './groups/routes'
 import { registerHealth } from './health/routes'
@@ -8,5 +10,7 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerHealth,
   registerAuth,
   registerProfiles,
+  registerConnections,
+  registerBlocks,
   registerGroups,
 ]

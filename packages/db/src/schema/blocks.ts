@@ -1,5 +1,6 @@
 import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
 import { createdAt } from './columns'
+import { profiles } from './profiles'
 import { users } from './users'
 
 /** Between whole accounts, wards included. */
@@ -12,6 +13,8 @@ export const blocks = pgTable(
     blockedId: uuid()
       .notNull()
       .references(() => users.id),
+    /** The blocked account's profile that the blocker knew it by. */
+    profileId: uuid().references(() => profiles.id),
     createdAt: createdAt(),
   },
   (table) => [

@@ -1,0 +1,41 @@
+import type { Topic } from '@saathi/core/realtime/events'
+import type { ConnectionRow } from '@saathi/queries/connections'
+import type { Services } from '../context'
+import { presentConnection } from './present'
+
+/** The same for a block, a suspension and their lifting, so that no event tells them apart. */
+export const VISIBILITY_TOPICS: Topic[] = [
+  'connections',
+  'profiles',
+  'channels',
+  'groups',
+  'search',
+]
+
+export async function announceClosedChats(
+  { events }: Services,
+  rows: ConnectionRow[],
+): Promise<void> {
+  const channelIds = rows.flatMap(({ channelId }) => channelId ?? [])
+  if (channelIds.length > 0) await events.emit('channels:closed', { channelIds })
+}
+
+/** Call it after the commit. It raises no notification. */
+export async function announceChanges(services: Services, rows: ConnectionRow[]): Promise<void> {
+  const userIds = [...new Set(rows.flatMap((row) => [row.fromUserId, row.toUserId]))]
+  const chatTopics: Topic[] = rows.some(({ channelId }) => channelId) ? ['channels'] : []
+  await announceClosedChats(
+    services,
+    rows.filter(({ state }) => state === 'cancelled'),
+  )
+  services.hub.changed(userIds, 'connections', 'profiles', ...chatTopics)
+}
+
+/** Tells the person who was asked of a new request, or the person who asked of a yes. */
+export async function notifyOf({ db, hub }: Services, row: ConnectionRow): Promise<void> {
+  const readerId = row.state === 'pending' ? row.toUserId : row.fromUserId
+  const { id: connectionId, channelId, card } = await presentConnection(db, readerId, row)
+  if (!card) return
+  if (channelId) hub.send([readerId], 'request:accepted', { connectionId, channelId, card })
+  else hub.send([readerId], 'request:new', { connectionId, card })
+}

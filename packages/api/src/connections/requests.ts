@@ -1,0 +1,101 @@
+import {
+  type Answer,
+  DAYS_AFTER_DECLINE,
+  judgeAnswer,
+  MAX_PENDING_REQUESTS,
+} from '@saathi/core/connections/rules'
+import { lockAccounts } from '@saathi/queries/accounts'
+import {
+  acceptRequest,
+  type ConnectionRow,
+  countPendingRequests,
+  endConnection,
+  findConnection,
+  findLiveConnection,
+  hasEndedSince,
+  insertRequest,
+} from '@saathi/queries/connections'
+import type { Db } from '@saathi/queries/db'
+import { findPerson, type PersonRow } from '@saathi/queries/people'
+import { subHours } from 'date-fns'
+import { loadActing } from '../people/acting'
+import { Refusal } from '../refusal'
+import { directionFor } from './present'
+
+/** Asking again this soon after cancelling raises no notification, so it cannot be used to pester. */
+const QUIET_HOURS = 24
+
+export type Outcome = { row: ConnectionRow; effect: 'none' | 'quiet' | 'notify' }
+
+async function requireVisible(db: Db, viewerId: string, profileId: string): Promise<PersonRow> {
+  const person = await findPerson(db, viewerId, profileId)
+  if (!person?.isVisible) throw new Refusal('not_found')
+  return person
+}
+
+async function requireConnection(db: Db, viewerId: string, id: string): Promise<ConnectionRow> {
+  const row = await findConnection(db, viewerId, id)
+  if (!row) throw new Refusal('not_found')
+  return row
+}
+
+async function openRequest(tx: Db, from: PersonRow, to: PersonRow): Promise<Outcome> {
+  const sides = {
+    fromUserId: from.user.id,
+    fromProfileId: from.profile.id,
+    toUserId: to.user.id,
+    toProfileId: to.profile.id,
+  }
+  const now = new Date()
+  if (from.user.country !== to.user.country) throw new Refusal('not_found')
+  if (await hasEndedSince(tx, sides, 'declined', subHours(now, DAYS_AFTER_DECLINE * 24))) {
+    throw new Refusal('request_wait')
+  }
+  if ((await countPendingRequests(tx, from.user.id)) >= MAX_PENDING_REQUESTS) {
+    throw new Refusal('request_limit')
+  }
+  const isRepeat = await hasEndedSince(tx, sides, 'cancelled', subHours(now, QUIET_HOURS))
+  return { row: await insertRequest(tx, sides), effect: isRepeat ? 'quiet' : 'notify' }
+}
+
+export async function sendRequest(
+  db: Db,
+  viewerId: string,
+  { toId, actingForWardId }: { toId: string; actingForWardId?: string | null },
+): Promise<Outcome> {
+  const { user } = await requireVisible(db, viewerId, toId)
+  if (user.id === viewerId) throw new Refusal('invalid', { toId: 'own_profile' })
+
+  return db.transaction(async (tx) => {
+    await lockAccounts(tx, [viewerId, user.id])
+    // Read again under the lock: a block, a move or a suspension may have come first.
+    const to = await requireVisible(tx, viewerId, toId)
+    const from = await loadActing(tx, viewerId, actingForWardId)
+    if (!from.isVisible) throw new Refusal('suspended')
+    const live = await findLiveConnection(tx, from.profile.id, toId)
+    if (!live) return openRequest(tx, from, to)
+    const isCrossed = live.state === 'pending' && live.toUserId === viewerId
+    if (!isCrossed) return { row: live, effect: 'none' }
+    return { row: await acceptRequest(tx, live), effect: 'notify' }
+  })
+}
+
+export async function answerConnection(
+  db: Db,
+  viewerId: string,
+  id: string,
+  answer: Answer,
+): Promise<Outcome> {
+  const { fromUserId, toUserId } = await requireConnection(db, viewerId, id)
+
+  return db.transaction(async (tx) => {
+    await lockAccounts(tx, [fromUserId, toUserId])
+    const row = await requireConnection(tx, viewerId, id)
+    const verdict = judgeAnswer(row.state, directionFor(viewerId, row), answer)
+    if (verdict === 'not_yours') throw new Refusal('forbidden')
+    if (verdict === 'too_late') throw new Refusal('not_found')
+    if (verdict === 'keep') return { row, effect: 'none' }
+    if (answer === 'accepted') return { row: await acceptRequest(tx, row), effect: 'notify' }
+    return { row: await endConnection(tx, id, answer), effect: 'quiet' }
+  })
+}

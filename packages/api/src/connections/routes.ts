@@ -1,0 +1,45 @@
+import {
+  answerConnectionRoute,
+  listConnectionsRoute,
+  sendRequestRoute,
+} from '@saathi/core/connections/routes'
+import type { Connection } from '@saathi/core/connections/schemas'
+import { listConnections, listFriendships } from '@saathi/queries/connections'
+import { listContactIds } from '@saathi/queries/contacts'
+import type { Context } from '../context'
+import { announceChanges, announceClosedChats, notifyOf, VISIBILITY_TOPICS } from './announce'
+import { presentConnection, presentConnections } from './present'
+import { answerConnection, type Outcome, sendRequest } from './requests'
+
+export function registerConnections(context: Context): void {
+  const { serve, db, events, hub } = context
+
+  const finish = async (viewerId: string, { row, effect }: Outcome): Promise<Connection> => {
+    if (effect !== 'none') await announceChanges(context, [row])
+    if (effect === 'notify') await notifyOf(context, row)
+    return presentConnection(db, viewerId, row)
+  }
+
+  serve(sendRequestRoute, async ({ viewer, body }) =>
+    finish(viewer.id, await sendRequest(db, viewer.id, body)),
+  )
+
+  serve(answerConnectionRoute, async ({ viewer, params, body }) =>
+    finish(viewer.id, await answerConnection(db, viewer.id, params.id, body.state)),
+  )
+
+  serve(listConnectionsRoute, async ({ viewer, query }) => {
+    const { items, nextCursor } = await listConnections(db, viewer.id, query)
+    return { items: await presentConnections(db, viewer.id, items), nextCursor }
+  })
+
+  const tellContacts = async (userId: string): Promise<void> =>
+    hub.changed(await listContactIds(db, userId), ...VISIBILITY_TOPICS)
+
+  events.on('account:closed', async ({ userId }) => {
+    await announceClosedChats(context, await listFriendships(db, userId))
+    await tellContacts(userId)
+  })
+
+  events.on('account:reopened', ({ userId }) => tellContacts(userId))
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod'
+import { pageQuerySchema } from '../api/paging'
+import { defineRoute } from '../api/route'
+import { idParamsSchema, idSchema, listOf } from '../api/schemas'
+import { ANSWERS } from './rules'
+import { CONNECTION_STATES, connectionSchema, DIRECTIONS } from './schemas'
+
+export const sendRequestRoute = defineRoute({
+  method: 'POST',
+  path: '/connections',
+  summary: 'Asks a user or a ward to be a buddy',
+  body: z.object({ toId: idSchema, actingForWardId: idSchema.nullish() }),
+  response: connectionSchema,
+})
+
+export const listConnectionsRoute = defineRoute({
+  method: 'GET',
+  path: '/connections',
+  summary: "The requests and buddies of the caller and the caller's wards, newest first",
+  query: pageQuerySchema.extend({
+    state: z.enum(CONNECTION_STATES).optional(),
+    direction: z.enum(DIRECTIONS).optional(),
+  }),
+  response: listOf(connectionSchema),
+})
+
+export const answerConnectionRoute = defineRoute({
+  method: 'PATCH',
+  path: '/connections/:id',
+  summary: 'Accepts, declines or cancels a request, or ends a friendship',
+  params: idParamsSchema,
+  body: z.object({ state: z.enum(ANSWERS) }),
+  response: connectionSchema,
+})

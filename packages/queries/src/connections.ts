@@ -1,0 +1,162 @@
+import type { PageQuery } from '@saathi/core/api/paging'
+import type { List } from '@saathi/core/api/schemas'
+import type { ConnectionState, Direction } from '@saathi/core/connections/schemas'
+import { channelMembers, channels } from '@saathi/db/schema/channels'
+import { connections } from '@saathi/db/schema/connections'
+import { and, eq, gt, inArray, not, or, type SQL, sql } from 'drizzle-orm'
+import { isBlockedEitherWay } from './access'
+import { type Db, only } from './db'
+import { readPage } from './paging'
+
+export type ConnectionRow = typeof connections.$inferSelect
+export type Sides = Pick<ConnectionRow, 'fromUserId' | 'fromProfileId' | 'toUserId' | 'toProfileId'>
+
+const { fromUserId, toUserId, fromProfileId, toProfileId, state, changedAt } = connections
+
+const isLive = inArray(state, ['pending', 'accepted'])
+
+function involves(userId: string): SQL | undefined {
+  return or(eq(fromUserId, userId), eq(toUserId, userId))
+}
+
+/** A block ends a friendship and a suspension only pauses it, so both hide it to look alike. */
+function isKnownTo(userId: string): SQL | undefined {
+  const other = sql`case when ${fromUserId} = ${userId} then ${toUserId} else ${fromUserId} end`
+  return and(
+    involves(userId),
+    not(isBlockedEitherWay(userId, other)),
+    sql`not exists (select from accounts a where a.id = ${other} and a.status = 'suspended')`,
+  )
+}
+
+export async function findConnection(
+  db: Db,
+  viewerId: string,
+  id: string,
+): Promise<ConnectionRow | undefined> {
+  const filter = and(eq(connections.id, id), isKnownTo(viewerId))
+  return (await db.select().from(connections).where(filter))[0]
+}
+
+/** The pending or accepted connection between two profiles, whoever asked. */
+export async function findLiveConnection(
+  db: Db,
+  profileId: string,
+  otherId: string,
+): Promise<ConnectionRow | undefined> {
+  const [least, greatest] = [profileId, otherId].sort()
+  const isPair = sql`least(${fromProfileId}, ${toProfileId}) = ${least}
+    and greatest(${fromProfileId}, ${toProfileId}) = ${greatest}`
+  return (await db.select().from(connections).where(and(isPair, isLive)))[0]
+}
+
+export function listConnections(
+  db: Db,
+  viewerId: string,
+  query: PageQuery & { state?: ConnectionState; direction?: Direction },
+): Promise<List<ConnectionRow>> {
+  const filter = and(
+    isKnownTo(viewerId),
+    query.state && eq(state, query.state),
+    query.direction && eq(query.direction === 'incoming' ? toUserId : fromUserId, viewerId),
+  )
+  const keyset = { time: connections.createdAt, id: connections.id, first: 'newest' } as const
+  return readPage(db.select().from(connections), filter, keyset, query)
+}
+
+export function countPendingRequests(db: Db, userId: string): Promise<number> {
+  return db.$count(connections, and(eq(fromUserId, userId), eq(state, 'pending')))
+}
+
+/** Whether any profile of the sender's account has lately had a request to this one end that way. */
+export async function hasEndedSince(
+  db: Db,
+  sides: Sides,
+  ending: 'declined' | 'cancelled',
+  since: Date,
+): Promise<boolean> {
+  const filter = and(
+    eq(fromUserId, sides.fromUserId),
+    eq(toUserId, sides.toUserId),
+    eq(toProfileId, sides.toProfileId),
+    eq(state, ending),
+    gt(changedAt, since),
+  )
+  return (await db.$count(connections, filter)) > 0
+}
+
+export async function insertRequest(tx: Db, sides: Sides): Promise<ConnectionRow> {
+  const request = { ...sides, state: 'pending' } as const
+  return only(await tx.insert(connections).values(request).returning())
+}
+
+function change(
+  tx: Db,
+  filter: SQL | undefined,
+  values: Pick<ConnectionRow, 'state'> & { channelId?: string },
+): Promise<ConnectionRow[]> {
+  return tx
+    .update(connections)
+    .set({ ...values, changedAt: new Date() })
+    .where(filter)
+    .returning()
+}
+
+/** Makes the two buddies, with a new chat or the one they had before. */
+export async function acceptRequest(tx: Db, request: ConnectionRow): Promise<ConnectionRow> {
+  const pair = [request.fromProfileId, request.toProfileId].sort().join(':')
+  await tx.insert(channels).values({ kind: 'direct', pair }).onConflictDoNothing()
+  const { channelId } = only(
+    await tx.select({ channelId: channels.id }).from(channels).where(eq(channels.pair, pair)),
+  )
+  await tx
+    .insert(channelMembers)
+    .values([
+      { channelId, userId: request.fromUserId, profileId: request.fromProfileId },
+      { channelId, userId: request.toUserId, profileId: request.toProfileId },
+    ])
+    .onConflictDoNothing()
+  return only(await change(tx, eq(connections.id, request.id), { state: 'accepted', channelId }))
+}
+
+export async function endConnection(
+  tx: Db,
+  id: string,
+  ending: 'declined' | 'cancelled',
+): Promise<ConnectionRow> {
+  return only(await change(tx, eq(connections.id, id), { state: ending }))
+}
+
+function cancel(tx: Db, ...filters: (SQL | undefined)[]): Promise<ConnectionRow[]> {
+  return change(tx, and(isLive, ...filters), { state: 'cancelled' })
+}
+
+/** To and from an account and its wards. Buddies stay. */
+export function cancelPendingRequests(tx: Db, userId: string): Promise<ConnectionRow[]> {
+  return cancel(tx, involves(userId), eq(state, 'pending'))
+}
+
+/** The requests and friendships of one of an account's profiles. */
+export function endConnectionsOfProfile(
+  tx: Db,
+  userId: string,
+  profileId: string,
+): Promise<ConnectionRow[]> {
+  return cancel(tx, involves(userId), or(eq(fromProfileId, profileId), eq(toProfileId, profileId)))
+}
+
+/** The requests and friendships between any profiles of two accounts. */
+export function endConnectionsBetween(
+  tx: Db,
+  userId: string,
+  otherId: string,
+): Promise<ConnectionRow[]> {
+  return cancel(tx, involves(userId), involves(otherId))
+}
+
+export function listFriendships(db: Db, userId: string): Promise<ConnectionRow[]> {
+  return db
+    .select()
+    .from(connections)
+    .where(and(involves(userId), eq(state, 'accepted')))
+}
