@@ -2,9 +2,11 @@ import { registerAuth } from './auth/routes'
 import { registerBlocks } from './blocks/routes'
 import { registerConnections } from './connections/routes'
 import type { Context } from './context'
+import { registerDeletion } from './deletion/routes'
 import { registerGroups } from './groups/routes'
 import { registerHealth } from './health/routes'
 import { registerProfiles } from './profiles/routes'
+import { registerWards } from './wards/routes'
 
 export const FEATURES: ((context: Context) => void)[] = [
   registerHealth,
@@ -12,5 +14,7 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerProfiles,
   registerConnections,
   registerBlocks,
+  registerWards,
+  registerDeletion,
   registerGroups,
 ]

@@ -1,8 +1,8 @@
 import { profiles } from '@saathi/db/schema/profiles'
 import { users } from '@saathi/db/schema/users'
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import { lockAccounts } from './accounts'
-import type { Db } from './db'
+import { type Db, isAnyOf, only } from './db'
 import { syncFindable } from './findable'
 
 export type UserRow = typeof users.$inferSelect
@@ -34,9 +34,63 @@ export async function insertUser(tx: Db, user: typeof users.$inferInsert): Promi
 }
 
 export async function updateUser(tx: Db, id: string, change: Partial<UserRow>): Promise<void> {
-  await tx.update(users).set(change).where(eq(users.id, id))
+  await tx
+    .update(users)
+    .set({ ...change, id })
+    .where(eq(users.id, id))
 }
 
-export async function insertProfile(tx: Db, profile: typeof profiles.$inferInsert): Promise<void> {
-  await tx.insert(profiles).values(profile)
+export async function insertProfile(
+  tx: Db,
+  profile: typeof profiles.$inferInsert,
+): Promise<ProfileRow> {
+  return only(await tx.insert(profiles).values(profile).returning())
+}
+
+export async function updateProfile(
+  tx: Db,
+  id: string,
+  change: Partial<ProfileRow>,
+): Promise<ProfileRow> {
+  // Drizzle refuses an empty change, and the id keeps this one from ever being empty.
+  return only(
+    await tx
+      .update(profiles)
+      .set({ ...change, id })
+      .where(eq(profiles.id, id))
+      .returning(),
+  )
+}
+
+/** Empties profiles of everything personal. Their rows stay, because chats point at them. */
+export async function eraseProfiles(tx: Db, ids: string[]): Promise<void> {
+  await tx
+    .update(profiles)
+    .set({
+      displayName: '',
+      birthDate: '1900-01-01',
+      gender: 'prefer_not',
+      interests: [],
+      disabilities: [],
+      hideDisabilities: false,
+      lookingFor: 'friends',
+      bio: '',
+      talkPreferences: [],
+      photoId: null,
+      photoDescription: '',
+      removedAt: new Date(),
+    })
+    .where(isAnyOf(profiles.id, ids))
+}
+
+/** Everyone whose app may hold this user's name or photo: from a request, a chat or a block. */
+export async function listAcquaintances(db: Db, userId: string): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select to_user_id as id from connections where from_user_id = ${userId}
+    union select from_user_id from connections where to_user_id = ${userId}
+    union select blocker_id from blocks where blocked_id = ${userId}
+    union select theirs.user_id from channel_members mine
+      join channel_members theirs using (channel_id)
+      where mine.user_id = ${userId} and theirs.user_id <> ${userId}`)
+  return rows.map((row) => row.id)
 }

@@ -1,8 +1,10 @@
+import { erasureTime } from '@saathi/core/deletion/rules'
 import type { User } from '@saathi/core/profiles/schemas'
-import type { AccountRow } from '@saathi/queries/accounts'
+import { type AccountRow, findAccount } from '@saathi/queries/accounts'
 import { findPerson } from '@saathi/queries/people'
 import { isModerator } from '../auth/authenticate'
 import type { Services } from '../context'
+import { Refusal } from '../refusal'
 import { toProfile } from './present'
 
 /** An account's own view of itself, or null before onboarding. */
@@ -19,11 +21,21 @@ export async function loadUser(
     accountType: user.role,
     birthDate: profile.birthDate,
     placeId: user.placeId,
+    positionSource: user.positionSource,
     disabilities: profile.disabilities,
     hideDisabilities: profile.hideDisabilities,
     paused: user.paused,
     language: account.language,
     status: account.status,
+    erasesAt: account.deletedAt && erasureTime(account.deletedAt).toISOString(),
     createdAt: user.createdAt.toISOString(),
   }
+}
+
+/** The user as a change has left them. */
+export async function reloadUser(services: Services, id: string): Promise<User> {
+  const account = await findAccount(services.db, id)
+  const user = account && (await loadUser(services, account))
+  if (!user) throw new Refusal('onboarding_required')
+  return user
 }

@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid'
+import { parseISO } from 'date-fns/parseISO'
 import type { Country } from '../places/countries'
 
 export const MIN_AGE = 18
@@ -19,4 +21,31 @@ export function todayIn(country: Country, now: Date = new Date()): CalendarDate 
 export function ageOn(birthDate: CalendarDate, today: CalendarDate): number {
   const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4))
   return today.slice(5) < birthDate.slice(5) ? years - 1 : years
+}
+
+export type BirthDateProblem = 'no_such_date' | 'future_date' | 'too_old' | 'underage'
+
+function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text))
+}
+
+/** The age rule. The app and the server both ask here, on every path that writes a birth date. */
+export function birthDateProblem(
+  birthDate: string,
+  country: Country,
+  now: Date = new Date(),
+): BirthDateProblem | undefined {
+  if (!isCalendarDate(birthDate)) return 'no_such_date'
+  const today = todayIn(country, now)
+  if (birthDate > today) return 'future_date'
+  const age = ageOn(birthDate, today)
+  if (age > MAX_AGE) return 'too_old'
+  return age < MIN_AGE ? 'underage' : undefined
+}
+
+/** A ward gives only an age. This date makes them that age today, and one older in a year. */
+export function birthDateForAge(age: number, today: CalendarDate): CalendarDate {
+  const year = Number(today.slice(0, 4)) - age
+  const sameDay = `${year}${today.slice(4)}`
+  return isCalendarDate(sameDay) ? sameDay : `${year}-02-28`
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod'
 import { hasContactDetails } from '../text/contact-details'
+import { toAsciiDigits } from '../text/digits'
 import { lineSchema, textSchema } from '../text/schemas'
 import { DISABILITIES, INTERESTS, TALK_PREFERENCES } from './codes'
 
 export const NAME_LENGTH = { min: 2, max: 40 }
 export const BIO_LENGTH = { max: 1000 }
+export const PHOTO_DESCRIPTION_LENGTH = { max: 200 }
 export const MAX_INTERESTS = 15
 
 function withoutContactDetails(schema: z.ZodString): z.ZodString {
@@ -23,7 +25,11 @@ function setOf<const Code extends string>(
 
 export const displayNameSchema = withoutContactDetails(lineSchema(NAME_LENGTH))
 export const bioSchema = withoutContactDetails(textSchema(BIO_LENGTH))
-export const birthDateSchema = z.iso.date('no_such_date')
+export const photoDescriptionSchema = withoutContactDetails(lineSchema(PHOTO_DESCRIPTION_LENGTH))
+export const birthDateSchema = z
+  .string()
+  .overwrite((text) => toAsciiDigits(text).trim())
+  .check(z.iso.date('no_such_date'))
 export const interestsSchema = setOf(INTERESTS, MAX_INTERESTS)
 export const disabilitiesSchema = setOf(DISABILITIES)
 export const talkPreferencesSchema = setOf(TALK_PREFERENCES)

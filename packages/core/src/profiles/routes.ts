@@ -1,7 +1,13 @@
 import { z } from 'zod'
 import { defineRoute } from '../api/route'
 import { idSchema } from '../api/schemas'
-import { newUserSchema, profileSchema, userSchema } from './schemas'
+import {
+  newUserSchema,
+  ownIdParamsSchema,
+  profileSchema,
+  userChangeSchema,
+  userSchema,
+} from './schemas'
 
 export const createUserRoute = defineRoute({
   method: 'POST',
@@ -28,4 +34,13 @@ export const getProfileRoute = defineRoute({
   params: z.object({ id: idSchema }),
   query: z.object({ actingForWardId: idSchema.optional() }),
   response: profileSchema,
+})
+
+export const updateUserRoute = defineRoute({
+  method: 'PATCH',
+  path: '/users/:id',
+  summary: "Changes the caller's own profile",
+  params: ownIdParamsSchema,
+  body: userChangeSchema,
+  response: userSchema,
 })

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { instantSchema } from '../api/schemas'
+import { idSchema, instantSchema } from '../api/schemas'
 import { connectionSchema } from '../connections/schemas'
 import { languageSchema } from '../languages'
 import { cardSchema } from '../people/schemas'
@@ -20,8 +20,10 @@ import {
   disabilitiesSchema,
   displayNameSchema,
   interestsSchema,
+  photoDescriptionSchema,
   talkPreferencesSchema,
 } from './fields'
+import { POSITION_SOURCES } from './position'
 
 export const newUserSchema = z.object({
   role: z.enum(ACCOUNT_TYPES),
@@ -29,7 +31,8 @@ export const newUserSchema = z.object({
   displayName: displayNameSchema,
   country: countrySchema,
   placeId: placeIdSchema,
-  geo: positionSchema.optional(),
+  /** Null, as a new `placeId` without it, means the city's centre. */
+  geo: positionSchema.nullish(),
   gender: z.enum(GENDERS),
   interests: interestsSchema,
   disabilities: disabilitiesSchema.optional(),
@@ -40,6 +43,14 @@ export const newUserSchema = z.object({
   language: languageSchema,
 })
 export type NewUser = z.output<typeof newUserSchema>
+
+export const userChangeSchema = newUserSchema
+  .extend({ paused: z.boolean(), photoDescription: photoDescriptionSchema })
+  .partial()
+export type UserChange = z.output<typeof userChangeSchema>
+
+/** Someone else's id is well formed, and is refused by the route. */
+export const ownIdParamsSchema = z.object({ id: z.union([z.literal('me'), idSchema]) })
 
 /** A profile as someone who may see it gets it. */
 export const profileSchema = cardSchema.extend({
@@ -66,10 +77,13 @@ export const userSchema = profileSchema.extend({
   accountType: z.enum(ACCOUNT_TYPES),
   birthDate: z.string(),
   placeId: z.string(),
+  positionSource: z.enum(POSITION_SOURCES),
   hideDisabilities: z.boolean(),
   paused: z.boolean(),
   language: languageSchema,
   status: z.enum(ACCOUNT_STATUSES),
+  /** When a deleted account can no longer be restored. */
+  erasesAt: instantSchema.nullable(),
   createdAt: instantSchema,
 })
 export type User = z.infer<typeof userSchema>

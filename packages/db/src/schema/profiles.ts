@@ -6,7 +6,7 @@ import {
   TALK_PREFERENCES,
 } from '@saathi/core/profiles/codes'
 import { sql } from 'drizzle-orm'
-import { boolean, check, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, check, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { createdAt, instant } from './columns'
 import { users } from './users'
 
@@ -33,12 +33,15 @@ export const profiles = pgTable(
     /** Random and new for each photo, so that its address cannot be guessed. */
     photoId: uuid(),
     photoDescription: text().notNull().default(''),
+    /** Chosen by the app, so that adding a ward is safe to send twice. */
+    clientId: uuid(),
     /** A removed ward's row stays, because chats point at it. */
     removedAt: instant(),
     createdAt: createdAt(),
   },
   (table) => [
     index().on(table.userId),
+    uniqueIndex().on(table.photoId).where(sql`photo_id is not null`),
     check('profiles_adults_only', sql`birth_date <= age_checked_on - interval '18 years'`),
   ],
 )

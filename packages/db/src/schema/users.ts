@@ -1,9 +1,10 @@
 import { COUNTRIES } from '@saathi/core/places/countries'
 import { ACCOUNT_TYPES } from '@saathi/core/profiles/codes'
+import { POSITION_SOURCES } from '@saathi/core/profiles/position'
 import { sql } from 'drizzle-orm'
-import { boolean, check, date, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
+import { bigint, boolean, check, date, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
 import { accounts } from './accounts'
-import { createdAt } from './columns'
+import { createdAt, instant } from './columns'
 
 /** What an onboarded account shares with its wards: its type, its place and its standing. */
 export const users = pgTable(
@@ -17,7 +18,12 @@ export const users = pgTable(
     placeId: text().notNull(),
     latCell: smallint().notNull(),
     lngCell: smallint().notNull(),
+    positionSource: text({ enum: POSITION_SOURCES }).notNull().default('city'),
+    /** The times of the latest changes of place, oldest first, in milliseconds. */
+    placeChanges: bigint({ mode: 'number' }).array().notNull().default([]),
     verified: boolean().notNull().default(false),
+    /** When the photo or birth date last changed. Earlier verifications no longer count. */
+    identityChangedAt: instant(),
     paused: boolean().notNull().default(false),
     /** The latest day of use, in UTC. It orders search results and is never shown. */
     activeOn: date().notNull(),

@@ -1,0 +1,65 @@
+import type { Country } from '@saathi/core/places/countries'
+import { ageOn, birthDateForAge, todayIn } from '@saathi/core/profiles/age'
+import type { UserChange } from '@saathi/core/profiles/schemas'
+import { updateAccount } from '@saathi/queries/accounts'
+import type { Db } from '@saathi/queries/db'
+import type { PersonRow } from '@saathi/queries/people'
+import { type UserRow, updateProfile, updateUser } from '@saathi/queries/users'
+import { listWards } from '@saathi/queries/wards'
+import { Refusal } from '../refusal'
+import { relocate } from './place'
+import { requireAdult, requireMemberForDisabilities, withoutBadge } from './rules'
+
+/** The US can be a day behind India, which must not take a year off the age that was given. */
+async function keepWardAges(tx: Db, user: UserRow, country: Country): Promise<void> {
+  const today = todayIn(country)
+  for (const ward of await listWards(tx, user.id)) {
+    const age = ageOn(ward.birthDate, todayIn(user.country))
+    if (ageOn(ward.birthDate, today) >= age) continue
+    await updateProfile(tx, ward.id, {
+      birthDate: birthDateForAge(age, today),
+      ageCheckedOn: today,
+    })
+  }
+}
+
+/** Applies all of an edit, or refuses all of it. */
+export async function editUser(
+  tx: Db,
+  { user, profile }: PersonRow,
+  change: UserChange,
+): Promise<void> {
+  const {
+    role = user.role,
+    country = user.country,
+    paused,
+    language,
+    placeId,
+    geo,
+    ...fields
+  } = change
+  const { birthDate = profile.birthDate } = fields
+  const hasNewBirthDate = birthDate !== profile.birthDate
+  const hasNewCountry = country !== user.country
+  const needsAgeCheck = hasNewBirthDate || hasNewCountry
+
+  if (needsAgeCheck) requireAdult(birthDate, country)
+  requireMemberForDisabilities(role, fields.disabilities)
+  if (role !== user.role && (await listWards(tx, user.id)).length > 0) {
+    throw new Refusal('invalid', { role: 'has_wards' })
+  }
+
+  await updateUser(tx, user.id, {
+    role,
+    paused,
+    ...relocate(user, { country, placeId, geo }),
+    ...(hasNewBirthDate && withoutBadge()),
+  })
+  await updateProfile(tx, profile.id, {
+    ...fields,
+    ...(needsAgeCheck && { ageCheckedOn: todayIn(country) }),
+    ...(role !== 'member' && { disabilities: [] }),
+  })
+  if (language) await updateAccount(tx, user.id, { language })
+  if (hasNewCountry) await keepWardAges(tx, user, country)
+}

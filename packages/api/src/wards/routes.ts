@@ -1,0 +1,92 @@
+import { ageOn, birthDateForAge, MIN_AGE, todayIn } from '@saathi/core/profiles/age'
+import {
+  createWardRoute,
+  listWardsRoute,
+  removeWardRoute,
+  updateWardRoute,
+} from '@saathi/core/wards/routes'
+import { MAX_WARDS, type Ward } from '@saathi/core/wards/schemas'
+import type { Db } from '@saathi/queries/db'
+import {
+  eraseProfiles,
+  insertProfile,
+  type ProfileRow,
+  type UserRow,
+  updateProfile,
+} from '@saathi/queries/users'
+import { listEveryWard, listWards } from '@saathi/queries/wards'
+import type { Context } from '../context'
+import { announceChange, changeSelf } from '../profiles/own'
+import { toProfile } from '../profiles/present'
+import { Refusal } from '../refusal'
+
+function toWard(profile: ProfileRow, user: UserRow): Ward {
+  if (profile.removedAt) throw new Refusal('not_found')
+  return {
+    ...toProfile({ profile, user }, { profile, user }, null),
+    caregiverId: user.id,
+    disabilities: profile.disabilities,
+    hideDisabilities: profile.hideDisabilities,
+    createdAt: profile.createdAt.toISOString(),
+  }
+}
+
+function datesForAge(age: number, user: UserRow): Pick<ProfileRow, 'birthDate' | 'ageCheckedOn'> {
+  if (age < MIN_AGE) throw new Refusal('underage', { age: 'ward_underage' })
+  const today = todayIn(user.country)
+  return { birthDate: birthDateForAge(age, today), ageCheckedOn: today }
+}
+
+async function requireOwnWard(tx: Db, user: UserRow, id: string): Promise<ProfileRow> {
+  const ward = (await listEveryWard(tx, user.id)).find((each) => each.id === id)
+  if (!ward) throw new Refusal('not_found')
+  return ward
+}
+
+export function registerWards(context: Context): void {
+  const { serve, db } = context
+
+  serve(listWardsRoute, async ({ viewer }) => ({
+    items: (await listWards(db, viewer.id)).map((ward) => toWard(ward, viewer)),
+    nextCursor: null,
+  }))
+
+  serve(createWardRoute, async ({ body: { age, consent: _consent, ...fields }, viewer }) => {
+    const ward = await changeSelf(db, viewer, async (tx, { user }) => {
+      if (user.role !== 'caregiver') throw new Refusal('forbidden')
+      const dates = datesForAge(age, user)
+      const wards = await listEveryWard(tx, user.id)
+      const repeat = wards.find((each) => each.clientId === fields.clientId)
+      if (repeat) return toWard(repeat, user)
+      if (wards.filter((each) => !each.removedAt).length >= MAX_WARDS)
+        throw new Refusal('ward_limit')
+      const row = { ...fields, ...dates, userId: user.id, lookingFor: 'friends' as const }
+      return toWard(await insertProfile(tx, row), user)
+    })
+    context.hub.changed([viewer.id], 'wards')
+    return ward
+  })
+
+  serve(
+    updateWardRoute,
+    async ({ params, body: { age, consent: _consent, ...fields }, viewer }) => {
+      const ward = await changeSelf(db, viewer, async (tx, { user }) => {
+        const { id, birthDate } = await requireOwnWard(tx, user, params.id)
+        // Saving the age that shows must not put off the day on which it goes up.
+        const hasNewAge = age !== undefined && age !== ageOn(birthDate, todayIn(user.country))
+        const change = { ...fields, ...(hasNewAge && datesForAge(age, user)) }
+        return toWard(await updateProfile(tx, id, change), user)
+      })
+      await announceChange(context, viewer.id)
+      return ward
+    },
+  )
+
+  serve(removeWardRoute, async ({ params, viewer }) => {
+    await changeSelf(db, viewer, async (tx, { user }) => {
+      const { id } = await requireOwnWard(tx, user, params.id)
+      await eraseProfiles(tx, [id])
+    })
+    await announceChange(context, viewer.id)
+  })
+}

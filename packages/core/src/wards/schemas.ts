@@ -1,0 +1,44 @@
+import { z } from 'zod'
+import { idSchema, instantSchema } from '../api/schemas'
+import { MAX_AGE, MIN_AGE } from '../profiles/age'
+import { GENDERS } from '../profiles/codes'
+import {
+  bioSchema,
+  disabilitiesSchema,
+  displayNameSchema,
+  interestsSchema,
+  talkPreferencesSchema,
+} from '../profiles/fields'
+import { profileSchema } from '../profiles/schemas'
+
+export const MAX_WARDS = 5
+
+/** The lower bound is apart, because the server answers it with the code `underage`. */
+const wholeAgeSchema = z.number().int().min(0).max(MAX_AGE)
+export const wardAgeSchema = wholeAgeSchema.min(MIN_AGE, 'ward_underage')
+
+export const newWardSchema = z.object({
+  displayName: displayNameSchema,
+  age: wholeAgeSchema,
+  gender: z.enum(GENDERS),
+  disabilities: disabilitiesSchema,
+  hideDisabilities: z.boolean().optional(),
+  interests: interestsSchema,
+  bio: bioSchema.optional(),
+  talkPreferences: talkPreferencesSchema.optional(),
+  /** The caller is the ward's parent or guardian, and the ward knows about the profile. */
+  consent: z.literal(true, 'consent_required'),
+  clientId: idSchema.optional(),
+})
+export type NewWard = z.output<typeof newWardSchema>
+
+export const wardChangeSchema = newWardSchema.omit({ clientId: true }).partial()
+export type WardChange = z.output<typeof wardChangeSchema>
+
+/** A ward's profile as their caregiver gets it, private disabilities included. */
+export const wardSchema = profileSchema.extend({
+  caregiverId: z.string(),
+  hideDisabilities: z.boolean(),
+  createdAt: instantSchema,
+})
+export type Ward = z.infer<typeof wardSchema>
