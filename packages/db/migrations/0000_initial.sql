@@ -106,6 +106,7 @@ CREATE TABLE "profiles" (
 	"talk_preferences" text[] DEFAULT '{}' NOT NULL,
 	"photo_id" uuid,
 	"photo_description" text DEFAULT '' NOT NULL,
+	"client_id" uuid,
 	"removed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "profiles_adults_only" CHECK (birth_date <= age_checked_on - interval '18 years')
@@ -159,7 +160,10 @@ CREATE TABLE "users" (
 	"place_id" text NOT NULL,
 	"lat_cell" smallint NOT NULL,
 	"lng_cell" smallint NOT NULL,
+	"position_source" text DEFAULT 'city' NOT NULL,
+	"place_changes" bigint[] DEFAULT '{}' NOT NULL,
 	"verified" boolean DEFAULT false NOT NULL,
+	"identity_changed_at" timestamp (3) with time zone,
 	"paused" boolean DEFAULT false NOT NULL,
 	"active_on" date NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -200,6 +204,7 @@ CREATE INDEX "findable_user_id_index" ON "findable" USING btree ("user_id");--> 
 CREATE INDEX "group_invitations_invitee_id_index" ON "group_invitations" USING btree ("invitee_id");--> statement-breakpoint
 CREATE INDEX "group_invitations_inviter_id_index" ON "group_invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "profiles_user_id_index" ON "profiles" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "profiles_photo_id_index" ON "profiles" USING btree ("photo_id") WHERE photo_id is not null;--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_target_user_id_index" ON "reports" USING btree ("reporter_id","target_user_id");--> statement-breakpoint
 CREATE INDEX "grants_session_id_index" ON "grants" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
