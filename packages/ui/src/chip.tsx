@@ -15,6 +15,7 @@ export type ChipProps = Pick<
 > & {
   icon?: IconSource
   spokenLabel?: string
+  isSmall?: boolean
   /** Makes it a toggle. Without it the chip is a button. */
   isSelected?: boolean
   role?: 'checkbox' | 'radio'
@@ -26,6 +27,7 @@ export function Chip({
   label,
   icon,
   spokenLabel,
+  isSmall = false,
   isSelected,
   role = 'checkbox',
   removeLabel,
@@ -57,7 +59,7 @@ export function Chip({
       contentStyle={styles.content}
     >
       {leading && <Icon icon={leading} size={18} tone={tone} />}
-      <Text tone={tone} flexShrink={1}>
+      <Text size={isSmall ? 'small' : 'body'} tone={tone} flexShrink={1}>
         {label}
       </Text>
       {removeLabel !== undefined && <Icon icon={X} size={18} tone={tone} />}

@@ -7,15 +7,16 @@ import type { ColorName } from './theme/palette'
 import { useColors } from './theme/use-colors'
 import { Touchable, type TouchableProps } from './touchable'
 
-type Variant = 'plain' | 'raised' | 'accent' | 'danger'
+type Variant = 'plain' | 'muted' | 'raised' | 'accent' | 'danger'
 
 type IconButtonProps = Pick<
   TouchableProps,
-  'label' | 'onPress' | 'isBusy' | 'isDisabled' | 'isExpanded' | 'ref'
+  'label' | 'onPress' | 'isBusy' | 'isDisabled' | 'isExpanded' | 'isTabStop' | 'ref'
 > & { icon: IconSource; variant?: Variant; isLarge?: boolean }
 
 const looks: Record<Variant, { tone: Tone; fill?: ColorName; edge?: ColorName }> = {
   plain: { tone: 'text' },
+  muted: { tone: 'muted' },
   raised: { tone: 'text', fill: 'raised' },
   accent: { tone: 'onAccent', fill: 'cyan', edge: 'accentEdge' },
   danger: { tone: 'danger', fill: 'dangerSoft', edge: 'danger' },

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { FocusTarget } from './focus/focus'
 import { FocusScopeContext, useScreenFocus } from './focus/scope'
@@ -68,7 +68,7 @@ export function Screen({
 
   const fixedBody = (
     <AboveKeyboard bottomInset={bottomInset}>
-      {top}
+      <ScrollView style={{ flexGrow: 0, flexShrink: 0, maxHeight: '40%' }}>{top}</ScrollView>
       <Column flex={1}>{children}</Column>
       {bottom}
     </AboveKeyboard>

@@ -1,0 +1,101 @@
+import {
+  type KeyboardEvent,
+  type ReactNode,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react'
+import { END_SLACK } from './theme/metrics'
+import type { TranscriptProps } from './transcript'
+
+type Anchor = { row: HTMLElement; offset: number }
+
+function firstVisibleRow(box: HTMLElement, list: HTMLElement): Anchor | undefined {
+  const rows = [...list.children] as HTMLElement[]
+  const row = rows.find((one) => one.offsetTop >= box.scrollTop) ?? rows.at(-1)
+  return row && { row, offset: row.offsetTop - box.scrollTop }
+}
+
+function moveByArrow(event: KeyboardEvent): void {
+  const row = (event.target as Element).closest('li')
+  const siblings = { ArrowUp: row?.previousElementSibling, ArrowDown: row?.nextElementSibling }
+  const next = siblings[event.key as keyof typeof siblings]?.querySelector('button')
+  // Keys pressed in a row's sheet arrive here too, through its portal.
+  if (!next || !event.currentTarget.contains(next)) return
+  event.preventDefault()
+  next.focus()
+}
+
+export function Transcript<Item>({
+  items,
+  keyOf,
+  renderItem,
+  ref,
+  ...props
+}: TranscriptProps<Item>): ReactNode {
+  const box = useRef<HTMLDivElement>(null)
+  const list = useRef<HTMLUListElement>(null)
+  const isAtEnd = useRef(props.startIndex === undefined)
+  const anchor = useRef<Anchor>(undefined)
+
+  function notePlace(): void {
+    if (!box.current?.clientHeight || !list.current) return
+    const { scrollHeight, scrollTop, clientHeight } = box.current
+    isAtEnd.current = scrollHeight - scrollTop - clientHeight < END_SLACK
+    anchor.current = firstVisibleRow(box.current, list.current)
+    props.onEndVisible(isAtEnd.current)
+  }
+
+  // Browsers' own scroll anchoring is off at the very top, which is where older rows arrive.
+  function keepPlace(): void {
+    if (!box.current) return
+    if (isAtEnd.current) box.current.scrollTop = box.current.scrollHeight
+    else if (anchor.current?.row.isConnected) {
+      box.current.scrollTop = anchor.current.row.offsetTop - anchor.current.offset
+    }
+    notePlace()
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToEnd: () => {
+      isAtEnd.current = true
+      keepPlace()
+    },
+  }))
+
+  useLayoutEffect(() => {
+    const start = list.current?.children[props.startIndex ?? -1]
+    if (start instanceof HTMLElement) anchor.current = { row: start, offset: 0 }
+    const observer = new ResizeObserver(keepPlace)
+    for (const part of [box.current, box.current?.firstElementChild]) {
+      if (part) observer.observe(part)
+    }
+    return () => observer.disconnect()
+  }, [])
+  useLayoutEffect(keepPlace, [items])
+
+  return (
+    <div ref={box} onScroll={notePlace} style={boxStyle}>
+      <div style={{ marginTop: 'auto' }}>
+        {props.header}
+        <ul ref={list} aria-label={props.label} onKeyDown={moveByArrow} style={listStyle}>
+          {items.map((item, index) => (
+            <li key={keyOf(item)}>{renderItem(item, index)}</li>
+          ))}
+        </ul>
+        {props.footer}
+      </div>
+    </div>
+  )
+}
+
+const boxStyle = {
+  position: 'relative',
+  display: 'flex',
+  flexDirection: 'column',
+  flex: '1 1 0',
+  overflowY: 'auto',
+  overflowAnchor: 'none',
+} as const
+
+const listStyle = { listStyle: 'none', margin: 0, padding: 0 }
