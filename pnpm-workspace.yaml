@@ -79,6 +79,7 @@ catalog:
   fastify-type-provider-zod: ^7.0.0
   # 1.6 crashes Node 20 as it loads.
   fs-native-extensions: 1.5.1
+  heic-decode: ^2.1.0
   i18next: ^27.2.0
   intl-pluralrules: ^2.0.1
   jest: ^29.7.0
