@@ -41,6 +41,8 @@ catalog:
   "@types/pg": ^8.23.1
   "@types/react": ~19.2.6
   "@types/smtp-server": ^3.5.13
+  "@types/split2": ^4.2.3
+  "@types/which": ^3.0.4
   autocannon: ^9.0.0
   axios: ^1.23.0
   close-with-grace: ^2.5.0
@@ -84,6 +86,7 @@ catalog:
   intl-pluralrules: ^2.0.1
   jest: ^29.7.0
   jest-expo: ~57.0.6
+  lan-network: ^0.2.1
   lucide-react-native: ^1.89.0
   nodemailer: ^11.4.4
   pg: ^8.23.1
@@ -110,10 +113,12 @@ catalog:
   smtp-server: ^3.23.8
   socket.io: ^4.8.4
   socket.io-client: ^4.8.4
+  split2: ^4.2.0
   test-renderer: ~1.2.0
   tsx: ^4.23.18
   unicode-segmenter: ^0.17.3
   vitest: ^4.1.12
+  which: ^5.0.0
   workbox-build: ^7.4.1
   zod: ^4.7.3
   zustand: ^5.1.2

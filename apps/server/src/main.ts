@@ -1,19 +1,48 @@
-import { APP_NAME } from '@saathi/core/brand'
+#!/usr/bin/env node
 import { OperatorError } from '@saathi/db/types'
-import closeWithGrace from 'close-with-grace'
-import { createLogger } from './logger'
-import { startServer } from './server'
-import { readSettings } from './settings'
+import { program } from 'commander'
+import { description, version } from '../../../package.json'
+import { serve } from './commands/serve'
+import { backUp, moveToPostgres, restore } from './commands/transfer'
+import { readSettings, type ServerSettings } from './settings'
+
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT, HOST              where it listens (4000, 127.0.0.1)
+  PUBLIC_URL              the address people use (http://localhost:PORT)
+  DATA_DIR                the embedded database (.data)
+  DATABASE_URL            PostgreSQL, in place of the embedded database
+  SMTP_URL, MAIL_FROM     how codes are mailed (unset: they are printed here)
+  MODERATOR_EMAILS        comma-separated accounts that moderate
+  TURN_URLS, TURN_SECRET  your coturn, for calls
+docs/operating.md lists the rest.`
+
+const settings = (): ServerSettings => readSettings(process.env)
+
+program.name('saathi').description(description).version(version).addHelpText('after', SETTINGS_HELP)
+
+program
+  .command('serve', { isDefault: true })
+  .description('migrate, then serve the API and the web app (the default)')
+  .action(() => serve(settings()))
+
+program
+  .command('backup <file>')
+  .description('write all the data to a new file')
+  .action((file: string) => backUp(settings(), file))
+
+program
+  .command('restore <file>')
+  .description('fill an empty database from a backup')
+  .action((file: string) => restore(settings(), file))
+
+program
+  .command('move-to-postgres')
+  .description('copy the embedded database in DATA_DIR to the empty one at DATABASE_URL')
+  .action(() => moveToPostgres(settings()))
 
 try {
-  const settings = readSettings(process.env)
-  const log = createLogger(settings.logLevel)
-  const server = await startServer(settings, log)
-  closeWithGrace({ delay: 10_000 }, async ({ err }) => {
-    if (err) log.fatal({ err }, 'crashed')
-    await server.close()
-  })
-  console.log(`${APP_NAME.en} is ready at ${settings.publicUrl}`)
+  await program.parseAsync()
 } catch (error) {
   if (!(error instanceof OperatorError)) throw error
   console.error(error.message)

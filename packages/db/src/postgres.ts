@@ -1,9 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
-import { MIGRATIONS_FOLDER } from './files'
 import { type Database, OperatorError } from './types'
-import { refuseNewerData } from './version'
 
 const MIGRATION_LOCK = 7_201_801
 const POOL_SIZE = 10
@@ -21,27 +19,24 @@ export function createPool(url: string, max: number): pg.Pool {
 }
 
 /** Servers that start together take turns, and the later ones find nothing left to do. */
-async function migrateOnce(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`DATABASE_URL: cannot connect (${error.message || error.code}).`)
-  })
+async function migrateOnce(pool: pg.Pool, migrationsFolder: string): Promise<void> {
+  const client = await pool.connect()
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
-    const db = drizzle(client)
-    await refuseNewerData(db)
-    await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER })
+    await migrate(drizzle(client), { migrationsFolder })
   } finally {
     client.release(true)
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+export async function connectPostgres(url: string): Promise<Database> {
   const pool = createPool(url, POOL_SIZE)
-  try {
-    await migrateOnce(pool)
-  } catch (error) {
-    await pool.end()
-    throw error
+  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`DATABASE_URL: cannot connect (${error.message || error.code}).`)
+  })
+  return {
+    db: drizzle(pool, { casing: 'snake_case' }),
+    migrate: (migrationsFolder) => migrateOnce(pool, migrationsFolder),
+    close: () => pool.end(),
   }
-  return { db: drizzle(pool, { casing: 'snake_case' }), close: () => pool.end() }
 }

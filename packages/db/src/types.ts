@@ -14,6 +14,8 @@ export type Db = PgDatabase<RowsResult>
 
 export type Database = {
   db: Db
+  /** Applies those of the folder's migrations that the data has not had. */
+  migrate: (migrationsFolder: string) => Promise<void>
   close: () => Promise<void>
 }
 

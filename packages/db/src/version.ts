@@ -1,14 +1,17 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { sql } from 'drizzle-orm'
 import { readMigrationFiles } from 'drizzle-orm/migrator'
 import { MIGRATIONS_FOLDER } from './files'
-import { type Db, OperatorError } from './types'
+import { type Database, type Db, OperatorError } from './types'
 
 /** A version of the data is the number of migrations that it has had. */
 export function knownVersion(): number {
   return readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER }).length
 }
 
-async function storedVersion(db: Db): Promise<number> {
+export async function storedVersion(db: Db): Promise<number> {
   const journal = await db.execute(
     sql`select 1 where to_regclass('drizzle.__drizzle_migrations') is not null`,
   )
@@ -23,6 +26,19 @@ export function refuseNewerVersion(version: number): void {
   )
 }
 
-export async function refuseNewerData(db: Db): Promise<void> {
-  refuseNewerVersion(await storedVersion(db))
+/** Migrates only as far as an older version, so that a backup of that version fits the tables. */
+export async function migrateTo(database: Database, version: number): Promise<void> {
+  const folder = await mkdtemp(join(tmpdir(), 'saathi-migrations-'))
+  try {
+    await cp(MIGRATIONS_FOLDER, folder, { recursive: true })
+    const path = join(folder, 'meta/_journal.json')
+    const journal = JSON.parse(await readFile(path, 'utf8')) as { entries: unknown[] }
+    await writeFile(
+      path,
+      JSON.stringify({ ...journal, entries: journal.entries.slice(0, version) }),
+    )
+    await database.migrate(folder)
+  } finally {
+    await rm(folder, { recursive: true })
+  }
 }

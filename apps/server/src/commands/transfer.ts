@@ -1,0 +1,79 @@
+import { createReadStream, createWriteStream, existsSync } from 'node:fs'
+import { rename, rm } from 'node:fs/promises'
+import { Readable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
+import { createGunzip, createGzip } from 'node:zlib'
+import { connectDatabase, type DatabaseLocation } from '@saathi/db/open'
+import { dump } from '@saathi/db/transfer/dump'
+import { load } from '@saathi/db/transfer/load'
+import { type Database, OperatorError } from '@saathi/db/types'
+import split from 'split2'
+import { withProgress } from './progress'
+
+async function using(
+  location: DatabaseLocation,
+  work: (database: Database) => Promise<void>,
+): Promise<void> {
+  const database = await connectDatabase(location)
+  await work(database).finally(database.close)
+}
+
+async function readAll(
+  location: DatabaseLocation,
+  consume: (lines: AsyncIterable<string>) => Promise<void>,
+): Promise<void> {
+  if (!location.databaseUrl && !existsSync(location.dataDir)) {
+    throw new OperatorError(`DATA_DIR: ${location.dataDir} does not exist.`)
+  }
+  await using(location, ({ db }) => dump(db, (lines) => consume(withProgress(lines))))
+}
+
+/** Errors of the file system and of gzip carry a number; those of the database do not. */
+function explainFileError(file: string): (error: NodeJS.ErrnoException) => never {
+  return (error) => {
+    if (error.errno === undefined) throw error
+    const isGzip = error.code?.startsWith('Z_')
+    throw new OperatorError(
+      `${file}: ${isGzip ? 'not a backup, or damaged. Nothing was restored.' : error.message}`,
+    )
+  }
+}
+
+export async function backUp(location: DatabaseLocation, file: string): Promise<void> {
+  if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name.`)
+  // Only a whole backup gets the name that was asked for.
+  const unfinished = `${file}.unfinished`
+  try {
+    await readAll(location, (lines) =>
+      pipeline(
+        Readable.from(lines).map((line: string) => `${line}\n`),
+        createGzip(),
+        createWriteStream(unfinished, { mode: 0o600, flush: true }),
+      ),
+    ).catch(explainFileError(file))
+    await rename(unfinished, file)
+  } finally {
+    await rm(unfinished, { force: true })
+  }
+  console.log(`Backed up to ${file}.`)
+}
+
+export async function restore(location: DatabaseLocation, file: string): Promise<void> {
+  if (!existsSync(file)) throw new OperatorError(`${file} does not exist.`)
+  await using(location, async (database) => {
+    const lines = split()
+    // A failure on the way also ends `lines`, which is where the loader meets it.
+    pipeline(createReadStream(file), createGunzip(), lines).catch(() => {})
+    await load(database, withProgress(lines)).catch(explainFileError(file))
+  })
+  console.log(`Restored from ${file}.`)
+}
+
+export async function moveToPostgres({ dataDir, databaseUrl }: DatabaseLocation): Promise<void> {
+  if (!databaseUrl)
+    throw new OperatorError('DATABASE_URL: must name the PostgreSQL database to move to.')
+  await readAll({ dataDir }, (lines) =>
+    using({ dataDir, databaseUrl }, (target) => load(target, lines)),
+  )
+  console.log(`Moved. Start the server with DATABASE_URL set; ${dataDir} is left as it was.`)
+}

@@ -1,0 +1,40 @@
+import { sql } from 'drizzle-orm'
+import type { Db } from '../types'
+
+export type Table = {
+  name: string
+  /** Those that can be written: a generated column is worked out again. */
+  columns: string[]
+  parents: string[]
+  /** The columns that a sequence numbers. */
+  counters: string[]
+}
+
+/** Events on their way between servers are not data. */
+const TRANSIENT = 'socket_io_attachments'
+
+/**
+ * The tables as the database itself describes them, each after those it points at. Asking the
+ * database, not the schema in code, is what lets this release handle an older release's data.
+ */
+export async function listTables(db: Db): Promise<Table[]> {
+  const { rows } = await db.execute<Table>(sql`
+    select c.relname::text as name,
+      array(select attname::text from pg_attribute
+        where attrelid = c.oid and attnum > 0 and not attisdropped and attgenerated = '') as columns,
+      array(select confrelid::regclass::text from pg_constraint
+        where conrelid = c.oid and contype = 'f' and confrelid <> c.oid) as parents,
+      array(select attname::text from pg_attribute
+        where attrelid = c.oid and case when attnum > 0 and not attisdropped
+          then pg_get_serial_sequence(c.oid::regclass::text, attname) is not null end) as counters
+    from pg_class c
+    where c.relnamespace = 'public'::regnamespace and c.relkind = 'r' and c.relname <> ${TRANSIENT}
+    order by 1`)
+  const ordered = new Set<Table>()
+  const add = (table: Table): void => {
+    for (const parent of rows) if (table.parents.includes(parent.name)) add(parent)
+    ordered.add(table)
+  }
+  for (const table of rows) add(table)
+  return [...ordered]
+}

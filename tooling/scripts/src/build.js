@@ -1,0 +1,2 @@
+import { build } from './built-server';
+build();

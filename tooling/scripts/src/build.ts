@@ -1,0 +1,3 @@
+import { build } from './built-server'
+
+build()

@@ -1,0 +1,3 @@
+import { build, runServer } from './built-server';
+build();
+await runServer();

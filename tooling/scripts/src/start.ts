@@ -1,0 +1,4 @@
+import { build, runServer } from './built-server'
+
+build()
+await runServer()
