@@ -1,0 +1,59 @@
+import { CALL_KINDS, CALL_STATES, END_REASONS } from '@saathi/core/calls/schemas'
+import { sql } from 'drizzle-orm'
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { channels } from './channels'
+import { createdAt, instant } from './columns'
+import { users } from './users'
+
+const flag = () => boolean().notNull().default(false)
+
+/** Calls under way, and past ones for a day. A video call that connected stays, as a verification. */
+export const calls = pgTable(
+  'calls',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    channelId: uuid()
+      .notNull()
+      .references(() => channels.id, { onDelete: 'cascade' }),
+    kind: text({ enum: CALL_KINDS }).notNull(),
+    hasVideo: flag(),
+    state: text({ enum: CALL_STATES }).notNull(),
+    /** When this state runs out. A live voice call has none. */
+    deadline: instant(),
+    endReason: text({ enum: END_REASONS }),
+    createdAt: createdAt(),
+    /** When media had connected on both sides. */
+    startedAt: instant(),
+    endedAt: instant(),
+
+    callerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    callerSocketId: text().notNull(),
+    /** When a server last held that socket. It goes stale when that server is killed. */
+    callerSeenAt: createdAt(),
+    callerConnected: flag(),
+    /** A confirmation of the caller counts: not for a ward, nor after a new photo or birth date. */
+    callerEarns: flag(),
+    /** The caller had the badge when the call began, and still has. */
+    callerVouches: flag(),
+    /** The caller said that the callee matched their profile. */
+    callerConfirmed: flag(),
+
+    calleeId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The device that accepted. */
+    calleeSocketId: text(),
+    calleeSeenAt: instant(),
+    calleeConnected: flag(),
+    calleeEarns: flag(),
+    calleeVouches: flag(),
+    calleeConfirmed: flag(),
+  },
+  (table) => [
+    index().on(table.callerId),
+    index().on(table.calleeId),
+    index('calls_under_way').on(table.id).where(sql`state <> 'ended'`),
+  ],
+)
