@@ -17,6 +17,33 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"has_video" boolean DEFAULT false NOT NULL,
+	"state" text NOT NULL,
+	"deadline" timestamp (3) with time zone,
+	"end_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"caller_id" uuid NOT NULL,
+	"caller_socket_id" text NOT NULL,
+	"caller_seen_at" timestamp (3) with time zone NOT NULL,
+	"caller_connected" boolean DEFAULT false NOT NULL,
+	"caller_earns" boolean DEFAULT false NOT NULL,
+	"caller_vouches" boolean DEFAULT false NOT NULL,
+	"caller_confirmed" boolean DEFAULT false NOT NULL,
+	"callee_id" uuid NOT NULL,
+	"callee_socket_id" text,
+	"callee_seen_at" timestamp (3) with time zone,
+	"callee_connected" boolean DEFAULT false NOT NULL,
+	"callee_earns" boolean DEFAULT false NOT NULL,
+	"callee_vouches" boolean DEFAULT false NOT NULL,
+	"callee_confirmed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "channel_members" (
 	"channel_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -173,6 +200,9 @@ CREATE TABLE "users" (
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_callee_id_users_id_fk" FOREIGN KEY ("callee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -195,6 +225,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREI
 ALTER TABLE "users" ADD CONSTRAINT "users_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_deleted_at_index" ON "accounts" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "calls_caller_id_index" ON "calls" USING btree ("caller_id");--> statement-breakpoint
+CREATE INDEX "calls_callee_id_index" ON "calls" USING btree ("callee_id");--> statement-breakpoint
+CREATE INDEX "calls_under_way" ON "calls" USING btree ("id") WHERE state <> 'ended';--> statement-breakpoint
 CREATE INDEX "channel_members_user_id_index" ON "channel_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "connections_from_user_id_to_user_id_index" ON "connections" USING btree ("from_user_id","to_user_id");--> statement-breakpoint
 CREATE INDEX "connections_to_user_id_from_user_id_index" ON "connections" USING btree ("to_user_id","from_user_id");--> statement-breakpoint
