@@ -56,9 +56,10 @@ export function useOverlayFocus(): RefObject<View | null> {
     return () => {
       cancel()
       openOverlays -= 1
+      // If a press in the overlay leads to another screen, Back returns to the overlay's opener.
+      lastPress = opener
       whenSettled(() => {
         if (!opener || opener.scope?.isActive === false) return
-        lastPress = opener
         if (!focusOn(opener.target) && openOverlays === 0) focusOn(opener.scope?.heading)
       })
     }
