@@ -1,0 +1,24 @@
+import { ageOn, todayIn } from '@saathi/core/profiles/age'
+import type { ProfileCopy } from '@saathi/core/reports/schemas'
+import type { PersonRow } from '@saathi/queries/people'
+import { PLACES } from '@saathi/queries/places'
+import { isWard } from '../people/present'
+
+/** Only what other members could see: no birth date, no position, no private disabilities. */
+export function copyProfile(person: PersonRow): ProfileCopy {
+  const { profile, user } = person
+  return {
+    displayName: profile.displayName,
+    caregiverName: isWard(person) ? person.ownerName : null,
+    role: isWard(person) ? 'member' : user.role,
+    age: ageOn(profile.birthDate, todayIn(user.country)),
+    gender: profile.gender,
+    country: user.country,
+    city: PLACES.get(user.placeId)?.name ?? '',
+    interests: profile.interests,
+    disabilities: profile.hideDisabilities ? [] : profile.disabilities,
+    lookingFor: profile.lookingFor,
+    bio: profile.bio,
+    photoDescription: profile.photoDescription,
+  }
+}

@@ -1,0 +1,31 @@
+import { reportRoute } from '@saathi/core/reports/routes'
+import { copyLastMessages, insertReport, toFiledReport } from '@saathi/queries/reports'
+import { loadTarget } from '../blocks/target'
+import type { Context } from '../context'
+import { tellModerators } from '../moderation/announce'
+import { copyProfile } from './copy-profile'
+
+const REPORTS_PER_MINUTE = 60
+
+export function registerReports(context: Context): void {
+  const { serve, db, hub } = context
+
+  serve(
+    reportRoute,
+    async ({ viewer, body: { targetId, ...form } }) => {
+      const target = await loadTarget(db, viewer.id, 'targetId', targetId)
+      const report = await insertReport(db, {
+        ...form,
+        reporterId: viewer.id,
+        targetUserId: target.user.id,
+        targetProfileId: targetId,
+        profileCopy: copyProfile(target),
+        messageCopies: await copyLastMessages(db, viewer.id, target.user.id),
+      })
+      hub.changed([viewer.id], 'search')
+      await tellModerators(context, report.targetUserId)
+      return toFiledReport(report)
+    },
+    { rateLimit: { max: REPORTS_PER_MINUTE, timeWindow: 60_000 } },
+  )
+}

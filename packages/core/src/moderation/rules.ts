@@ -1,0 +1,16 @@
+import { REPORT_STATES, type ReportState } from '../reports/schemas'
+
+export const DECISIONS = ['dismissed', 'warned', 'suspended'] as const
+export type Decision = (typeof DECISIONS)[number]
+
+export const MODERATION_ACTIONS = [...DECISIONS, 'lifted'] as const
+export type ModerationAction = (typeof MODERATION_ACTIONS)[number]
+
+/**
+ * A decision can be made more severe but not milder, so a slower moderator cannot wipe out what a
+ * colleague did. A suspension that was lifted can be put back.
+ */
+export function decisionsLeft(state: ReportState, isSuspended: boolean): Decision[] {
+  if (state === 'suspended') return isSuspended ? [] : ['suspended']
+  return DECISIONS.filter((next) => REPORT_STATES.indexOf(next) > REPORT_STATES.indexOf(state))
+}

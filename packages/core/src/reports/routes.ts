@@ -1,0 +1,11 @@
+import { defineRoute } from '../api/route'
+import { filedReportSchema, newReportSchema } from './schemas'
+
+export const reportRoute = defineRoute({
+  method: 'POST',
+  path: '/reports',
+  summary: 'Reports a user or a ward, with a copy of the profile and the last messages',
+  body: newReportSchema,
+  response: filedReportSchema,
+  status: 201,
+})

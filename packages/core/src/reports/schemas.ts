@@ -1,0 +1,69 @@
+import { z } from 'zod'
+import { idSchema, instantSchema } from '../api/schemas'
+import { countrySchema } from '../places/countries'
+import { ACCOUNT_TYPES, DISABILITIES, GENDERS, INTERESTS, LOOKING_FOR } from '../profiles/codes'
+import { textSchema } from '../text/schemas'
+
+export const REPORT_REASONS = [
+  'harassment',
+  'spam',
+  'fake_profile',
+  'asking_for_money',
+  'sexual_content',
+  'other',
+] as const
+export type ReportReason = (typeof REPORT_REASONS)[number]
+
+/** From the mildest to the most severe. */
+export const REPORT_STATES = ['open', 'dismissed', 'warned', 'suspended'] as const
+export type ReportState = (typeof REPORT_STATES)[number]
+
+export const NOTE_LENGTH = { max: 500 }
+export const EVIDENCE_MESSAGES = 20
+
+export const reportFormSchema = z.object({
+  reason: z.enum(REPORT_REASONS),
+  note: textSchema(NOTE_LENGTH).optional(),
+})
+export type ReportForm = z.infer<typeof reportFormSchema>
+
+export const newReportSchema = reportFormSchema.extend({
+  targetId: idSchema,
+  clientId: idSchema.optional(),
+})
+
+/** What the reporter may know: neither the evidence nor what became of the report. */
+export const filedReportSchema = z.object({
+  id: z.string(),
+  /** The profile that was reported: a user's id or a ward's. */
+  targetId: z.string(),
+  reason: z.enum(REPORT_REASONS),
+  note: z.string(),
+  createdAt: instantSchema,
+})
+export type FiledReport = z.infer<typeof filedReportSchema>
+
+/** The public part of a profile, as it was when reported. */
+export const profileCopySchema = z.object({
+  displayName: z.string(),
+  caregiverName: z.string().nullable(),
+  role: z.enum(ACCOUNT_TYPES),
+  age: z.number(),
+  gender: z.enum(GENDERS),
+  country: countrySchema,
+  city: z.string(),
+  interests: z.array(z.enum(INTERESTS)),
+  disabilities: z.array(z.enum(DISABILITIES)),
+  lookingFor: z.enum(LOOKING_FOR),
+  bio: z.string(),
+  photoDescription: z.string(),
+})
+export type ProfileCopy = z.infer<typeof profileCopySchema>
+
+export const messageCopySchema = z.object({
+  id: z.string(),
+  isFromTarget: z.boolean(),
+  text: z.string(),
+  createdAt: instantSchema,
+})
+export type MessageCopy = z.infer<typeof messageCopySchema>
