@@ -5,7 +5,9 @@ import type { Context } from './context'
 import { registerDeletion } from './deletion/routes'
 import { registerGroups } from './groups/routes'
 import { registerHealth } from './health/routes'
+import { registerModeration } from './moderation/routes'
 import { registerProfiles } from './profiles/routes'
+import { registerReports } from './reports/routes'
 import { registerWards } from './wards/routes'
 
 export const FEATURES: ((context: Context) => void)[] = [
@@ -14,6 +16,8 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerProfiles,
   registerConnections,
   registerBlocks,
+  registerReports,
+  registerModeration,
   registerWards,
   registerDeletion,
   registerGroups,

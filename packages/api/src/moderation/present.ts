@@ -1,5 +1,5 @@
-import type { Person } from '@saathi/core/people/schemas'
 import type { Report } from '@saathi/core/moderation/schemas'
+import type { Person } from '@saathi/core/people/schemas'
 import type { Db } from '@saathi/queries/db'
 import { type ActionRow, listActionsAgainst } from '@saathi/queries/moderation'
 import { loadPeople } from '@saathi/queries/people'
