@@ -16,6 +16,8 @@ export type FeatureEvents = {
   'account:closed': { userId: string; cause: 'suspended' | 'deleted' }
   /** A suspension was lifted, or a deleted account restored. */
   'account:reopened': { userId: string }
+  /** Leaves a `missed_call` message from the caller, once for each call. */
+  'call:missed': { channelId: string; callerId: string; callId: string }
 }
 
 export type Services = {

@@ -18,7 +18,9 @@ function prefixOf(accountId: string): string {
 }
 
 /** One account's keys. Once it has signed out they read as empty, and late writes are dropped. */
-export function storageOf(accountId: string | null): AccountStorage {
+export function storageOf(
+  accountId: string | null,
+): AccountStorage & { listNames(): Promise<string[]> } {
   const keyOf = (name: string): string | null =>
     accountId !== null && accountId === openAccountId ? prefixOf(accountId) + name : null
   return {
@@ -33,6 +35,12 @@ export function storageOf(accountId: string | null): AccountStorage {
     async removeItem(name) {
       const key = keyOf(name)
       if (key) await AsyncStorage.removeItem(key)
+    },
+    async listNames() {
+      const prefix = keyOf('')
+      if (!prefix) return []
+      const keys = await AsyncStorage.getAllKeys()
+      return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length))
     },
   }
 }

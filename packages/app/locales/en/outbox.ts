@@ -1,1 +1,11 @@
-export const outbox = {} as const
+export const outbox = {
+  refused: {
+    request: 'Your buddy request was not sent',
+    answer: 'Your change to a buddy request was not saved',
+    block: 'The block was not saved',
+    report: 'Your report was not sent',
+    change: 'Your change was not saved',
+  },
+  triedLater: 'It was waiting for a connection. We tried to send it, and it did not go through.',
+  understood: 'OK',
+} as const

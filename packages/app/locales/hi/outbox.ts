@@ -1,3 +1,13 @@
 import type { Translation } from '../translation'
 
-export const outbox: Translation<'outbox'> = {}
+export const outbox: Translation<'outbox'> = {
+  refused: {
+    request: 'आपका दोस्ती का अनुरोध नहीं भेजा गया',
+    answer: 'दोस्ती के अनुरोध में आपका बदलाव सेव नहीं हुआ',
+    block: 'ब्लॉक सेव नहीं हुआ',
+    report: 'आपकी रिपोर्ट नहीं भेजी गई',
+    change: 'आपका बदलाव सेव नहीं हुआ',
+  },
+  triedLater: 'यह इंटरनेट आने तक रुका हुआ था। हमने इसे भेजने की कोशिश की, पर यह पूरा नहीं हुआ।',
+  understood: 'ठीक है',
+}

@@ -1,4 +1,6 @@
 import { type ReactNode, useEffect } from 'react'
+import { useChatEngine } from '../../features/chat/engine/use-chat-engine'
+import { RefusedWriteNotice } from '../../features/outbox/refused-notice'
 import { followChanges } from './follow-changes'
 import { keepConnected } from './keep-connected'
 import { useFreshMe } from './use-fresh-me'
@@ -6,8 +8,14 @@ import { useFreshMe } from './use-fresh-me'
 /** Runs for an active user who has finished onboarding. Each engine returns the way to stop it. */
 export function SignedInProvider({ children }: { children: ReactNode }): ReactNode {
   useFreshMe()
+  useChatEngine()
   useEffect(followChanges, [])
   useEffect(keepConnected, [])
 
-  return <>{children}</>
+  return (
+    <>
+      {children}
+      <RefusedWriteNotice />
+    </>
+  )
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema, instantSchema } from '../api/schemas'
+import { idSchema, instantSchema, listOf } from '../api/schemas'
 import { personSchema } from '../people/schemas'
 import { INTERESTS, TALK_PREFERENCES } from '../profiles/codes'
 import { textSchema } from '../text/schemas'
@@ -7,6 +7,11 @@ import { textSchema } from '../text/schemas'
 export const MESSAGE_LENGTH = { min: 1, max: 4000 }
 export const MESSAGE_KINDS = ['text', 'missed_call'] as const
 export const CHANNEL_KINDS = ['direct', 'group'] as const
+
+export const PAGE_SIZE = { usual: 50, max: 200 }
+/** Counting stops here, so that a chat that is never opened stays cheap to list. */
+export const MAX_UNREAD_COUNT = 1000
+export const SEND_LIMIT = { messages: 200, seconds: 10 }
 
 export const seqSchema = z.int32().min(0)
 
@@ -23,11 +28,23 @@ export const messageSchema = z.object({
 })
 export type Message = z.infer<typeof messageSchema>
 
+export const messagePageSchema = listOf(messageSchema).extend({ senders: z.array(personSchema) })
+export type MessagePage = z.infer<typeof messagePageSchema>
+
+export const messageTextSchema = textSchema(MESSAGE_LENGTH)
+
 export const sendMessageSchema = z.object({
   channelId: idSchema,
   clientId: idSchema,
-  text: textSchema(MESSAGE_LENGTH),
+  // Nobody types a NUL, so on the wire it marks a broken client.
+  text: z
+    .string()
+    .refine((text) => !text.includes('\0'))
+    .pipe(messageTextSchema),
+  /** An earlier message of this sender that must be stored first, for sending without waiting. */
+  afterClientId: idSchema.optional(),
 })
+export type SendMessage = z.infer<typeof sendMessageSchema>
 
 export const channelReadSchema = z.object({ channelId: idSchema, seq: seqSchema })
 
@@ -37,6 +54,10 @@ export const channelSchema = z.object({
   unreadCount: z.number(),
   frozen: z.boolean(),
   lastMessage: messageSchema.nullable(),
+  /** In a group, who wrote `lastMessage`. */
+  lastSender: personSchema.nullable(),
+  /** When the reader joined. */
+  joinedAt: instantSchema,
   /** The newest message that the reader has seen. */
   readSeq: z.number(),
   /** The ward for whom the reader is in this chat. */
@@ -52,3 +73,11 @@ export const channelSchema = z.object({
   group: z.object({ id: z.string(), name: z.string() }).nullable(),
 })
 export type Channel = z.infer<typeof channelSchema>
+
+function lastActivity(channel: Channel): string {
+  return channel.lastMessage?.createdAt ?? channel.joinedAt
+}
+
+export function newestFirst(a: Channel, b: Channel): number {
+  return Date.parse(lastActivity(b)) - Date.parse(lastActivity(a))
+}

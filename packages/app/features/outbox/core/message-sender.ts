@@ -1,0 +1,144 @@
+import type { Ack, ChatServerEvents } from '@saathi/core/chat/events'
+import { retryDelay } from './backoff'
+import type { Queue } from './queue'
+import type { AppSocket, QueuedMessage, Timing } from './types'
+
+/** How many messages of one chat may be on their way at once. */
+const WINDOW = 50
+
+/** One chat's progress. Chats fail and wait apart, so that none holds up another. */
+type Lane = {
+  unanswered: Set<string>
+  failures: number
+  isWaiting: boolean
+  timer?: ReturnType<typeof setTimeout>
+}
+
+export type MessageSenderOptions = {
+  socket: AppSocket
+  timing: Timing
+  /** Called just before the message leaves the queue. */
+  onAcknowledged(message: QueuedMessage, ack: Ack): void
+  onChatClosed(channelId: string): void
+}
+
+export type MessageSender = {
+  send(message: Pick<QueuedMessage, 'id' | 'channelId' | 'text'>): Promise<void>
+  /** Queues a message that was not sent again, behind the others. */
+  retry(id: string): Promise<void>
+  /** Forgets all waiting and sends what is queued. */
+  restart(): void
+  stop(): void
+}
+
+export function createMessageSender(queue: Queue, options: MessageSenderOptions): MessageSender {
+  const { socket, timing } = options
+  const lanes = new Map<string, Lane>()
+
+  const messages = (): QueuedMessage[] => queue.entries().filter((each) => each.type === 'message')
+  const find = (id: string | null): QueuedMessage | undefined =>
+    messages().find((message) => message.id === id)
+
+  function laneOf(channelId: string): Lane {
+    const lane = lanes.get(channelId) ?? { unanswered: new Set(), failures: 0, isWaiting: false }
+    lanes.set(channelId, lane)
+    return lane
+  }
+
+  /** Each message names the one before it, and the server stores it only after that one. */
+  function pump(channelId: string): void {
+    const lane = laneOf(channelId)
+    if (!socket.connected || lane.isWaiting) return
+    const queued = messages().filter((each) => each.channelId === channelId && !each.refusal)
+    for (const [index, { id, text }] of queued.slice(0, WINDOW).entries()) {
+      if (!queue.isReady(id)) break
+      if (lane.unanswered.has(id)) continue
+      lane.unanswered.add(id)
+      const afterClientId = queued[index - 1]?.id
+      socket.emit('message:send', { channelId, text, clientId: id, afterClientId })
+    }
+    if (lane.unanswered.size > 0) lane.timer ??= setTimeout(backOff, timing.answerMs, channelId)
+  }
+
+  function resume(channelId: string): void {
+    const lane = laneOf(channelId)
+    clearTimeout(lane.timer)
+    lane.timer = undefined
+    lane.isWaiting = false
+    pump(channelId)
+  }
+
+  function backOff(channelId: string): void {
+    const lane = laneOf(channelId)
+    clearTimeout(lane.timer)
+    lane.unanswered.clear()
+    lane.isWaiting = true
+    lane.timer = setTimeout(resume, retryDelay(lane.failures++, timing), channelId)
+  }
+
+  function onAnswered({ id, channelId }: QueuedMessage): void {
+    const lane = laneOf(channelId)
+    lane.unanswered.delete(id)
+    lane.failures = 0
+    if (!lane.isWaiting) resume(channelId)
+  }
+
+  function onAck(ack: Ack): void {
+    const message = find(ack.clientId)
+    if (!message) return
+    options.onAcknowledged(message, ack)
+    queue.remove(message.id)
+    onAnswered(message)
+  }
+
+  function onDeferred({ clientId }: { clientId: string | null }): void {
+    const message = find(clientId)
+    if (message && laneOf(message.channelId).unanswered.has(message.id)) backOff(message.channelId)
+  }
+
+  function onRefused({ clientId, code }: ChatServerEvents['message:refused']): void {
+    const message = find(clientId)
+    if (code === 'rate_limited') onDeferred({ clientId })
+    if (code === 'rate_limited' || !message) return
+    void queue.put({ ...message, refusal: code })
+    if (code === 'frozen') options.onChatClosed(message.channelId)
+    onAnswered(message)
+  }
+
+  const send: MessageSender['send'] = async ({ id, channelId, text }) => {
+    const order = queue.nextOrder()
+    const createdAt = new Date().toISOString()
+    const message: QueuedMessage = { type: 'message', id, channelId, text, order, createdAt }
+    if (!(await queue.put(message))) void queue.put({ ...message, refusal: 'not_saved' })
+    pump(channelId)
+  }
+
+  function clearLanes(): void {
+    for (const lane of lanes.values()) clearTimeout(lane.timer)
+    lanes.clear()
+  }
+
+  socket
+    .on('message:ack', onAck)
+    .on('message:refused', onRefused)
+    .on('message:deferred', onDeferred)
+
+  return {
+    send,
+    async retry(id) {
+      const message = find(id)
+      if (message?.refusal) await send(message)
+    },
+    restart() {
+      clearLanes()
+      for (const channelId of new Set(messages().map((each) => each.channelId))) pump(channelId)
+    },
+    stop() {
+      clearLanes()
+      socket
+        .off('message:ack', onAck)
+        .off('message:refused', onRefused)
+        .off('message:deferred', onDeferred)
+    },
+  }
+}
