@@ -69,6 +69,26 @@ const environmentSchema = z.object({
     z.string().regex(/^turns?:\S+$/, 'must hold addresses such as turn:example.org:3478'),
   ).optional(),
   TURN_SECRET: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z0-9]{10}\.[\w.-]+$/,
+      'must be a team id and a bundle id, such as ABCDE12345.org.saathi.app',
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name')
+    .default('org.saathi.app'),
+  ANDROID_CERT_SHA256: list(
+    z
+      .string()
+      .toUpperCase()
+      .regex(
+        /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+        'must hold fingerprints of 32 bytes, such as 14:6D:E9:…',
+      ),
+  ).optional(),
   TRUSTED_PROXIES: wholeNumber(9).default(0),
   LOG_LEVEL: z
     .enum(
@@ -119,6 +139,11 @@ export function readSettings(environment: Environment): ServerSettings {
       env.TURN_URLS && env.TURN_SECRET
         ? { urls: env.TURN_URLS, secret: env.TURN_SECRET }
         : undefined,
+    iosAppId: env.IOS_APP_ID,
+    androidApp: env.ANDROID_CERT_SHA256 && {
+      id: env.ANDROID_APP_ID,
+      certificates: env.ANDROID_CERT_SHA256,
+    },
     trustedProxies: env.TRUSTED_PROXIES,
     logLevel: env.LOG_LEVEL,
     webDir: resolve(env.WEB_DIR),

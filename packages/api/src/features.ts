@@ -6,6 +6,7 @@ import { registerDeletion } from './deletion/routes'
 import { registerGroups } from './groups/routes'
 import { registerHealth } from './health/routes'
 import { registerModeration } from './moderation/routes'
+import { registerPasskeys } from './passkeys/routes'
 import { registerProfiles } from './profiles/routes'
 import { registerReports } from './reports/routes'
 import { registerWards } from './wards/routes'
@@ -13,6 +14,7 @@ import { registerWards } from './wards/routes'
 export const FEATURES: ((context: Context) => void)[] = [
   registerHealth,
   registerAuth,
+  registerPasskeys,
   registerProfiles,
   registerConnections,
   registerBlocks,

@@ -6,6 +6,9 @@ export type Settings = {
   /** The exported web app. */
   webDir: string
   contactEmail?: string
+  /** The phone apps that may use this domain's passkeys. */
+  iosAppId?: string
+  androidApp?: { id: string; certificates: string[] }
   moderatorEmails: string[]
   turn?: { urls: string[]; secret: string }
 }

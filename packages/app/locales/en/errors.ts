@@ -46,6 +46,8 @@ export const errors = {
     not_a_picture: 'We cannot read this file as a photo. Choose another photo.',
     photo_too_large: 'This photo is over 15 MB. Choose a smaller one.',
     too_many_pixels: 'This photo is over 60 megapixels. Choose a smaller one.',
+    passkey_limit: 'You have 10 passkeys. Remove one to add another.',
+    passkey_not_added: 'The passkey was not added. Please try again.',
     no_such_date: 'This date does not exist. Check the day and the month.',
     underage: 'You must be 18 or over.',
   },
