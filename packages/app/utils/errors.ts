@@ -6,8 +6,12 @@ import { ApiError } from './api-error'
 type FieldCode = keyof typeof en.errors.field
 type Bounds = { min?: number; max?: number }
 
-/** What went wrong and what to do about it, as a sentence in the user's language. */
-export function errorMessage(error: unknown): string {
+/** What went wrong and what to do about it, in the user's language. No error has no message. */
+export function errorMessage(error: Error): string
+export function errorMessage(error: Error | null): string | undefined
+export function errorMessage(error: unknown): string
+export function errorMessage(error: unknown): string | undefined {
+  if (error === null) return undefined
   if (!(error instanceof ApiError)) return t('errors.unknown')
   if (error.code === 'no_answer' && !isOnline()) return t('errors.offline')
   if (error.code === 'rate_limited' && error.retryAfterSeconds)

@@ -1,8 +1,13 @@
-import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Page } from '../../components/page'
+import { type ReactNode, useState } from 'react'
+import { CodeStep } from './code-step'
+import { EmailStep } from './email-step'
+import { useServerInfo } from './use-server-info'
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const [{ email, hasCode }, setProgress] = useState({ email: '', hasCode: false })
+  // Asked for now, so that the second step knows at once where the code went.
+  useServerInfo()
+  if (hasCode)
+    return <CodeStep email={email} onBack={() => setProgress({ email, hasCode: false })} />
+  return <EmailStep firstEmail={email} onDone={(email) => setProgress({ email, hasCode: true })} />
 }

@@ -1,8 +1,16 @@
+import { Text } from '@saathi/ui/text'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { OperatorContact } from './operator-contact'
 
 export function SuspendedScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  return (
+    <Page title={t('auth.suspendedTitle')}>
+      <Text>{t('auth.suspendedMeaning')}</Text>
+      <Text>{t('auth.suspendedAppeal')}</Text>
+      <OperatorContact />
+    </Page>
+  )
 }

@@ -1,3 +1,21 @@
 import type { Translation } from '../translation'
 
-export const passkeys: Translation<'passkeys'> = {}
+export const passkeys: Translation<'passkeys'> = {
+  title: 'पासकी',
+  intro:
+    'पासकी से आपके फ़िंगरप्रिंट, चेहरे या स्क्रीन लॉक से साइन इन हो जाता है। ईमेल वाला कोड तब भी काम करता है।',
+  use: 'पासकी इस्तेमाल करें',
+  useCodeInstead: 'पासकी से साइन इन नहीं हुआ। अपना ईमेल पता लिखें, हम आपको कोड भेजेंगे।',
+  none: 'आपकी अभी कोई पासकी नहीं है',
+  add: 'पासकी जोड़ें',
+  added: 'आपकी पासकी जुड़ गई है।',
+  notAdded: 'पासकी नहीं जुड़ी। हो सकता है इस डिवाइस पर पहले से पासकी हो।',
+  unsupported: 'इस डिवाइस पर पासकी नहीं बन सकती।',
+  name: 'पासकी {{number}}',
+  addedOnly: '{{added}} को जोड़ी गई। अभी इस्तेमाल नहीं हुई।',
+  addedAndUsed: '{{added}} को जोड़ी गई। आखिरी बार {{used}} को इस्तेमाल हुई।',
+  removeNumber: 'पासकी {{number}} हटाएँ',
+  removeTitle: 'यह पासकी हटाएँ?',
+  removeMeaning: 'यह काम करना बंद कर देगी। ईमेल वाले कोड से साइन इन तब भी हो सकेगा।',
+  removed: 'पासकी हटा दी गई है।',
+}

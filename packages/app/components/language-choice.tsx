@@ -1,0 +1,28 @@
+import type { Language } from '@saathi/core/languages'
+import { type Choice, RadioGroup } from '@saathi/ui/choice-group'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { chooseLanguage, useLanguage } from '../provider/i18n/language'
+
+// Each is named in its own script, so that it can be found from the other.
+const LANGUAGE_CHOICES: Choice<Language>[] = [
+  { value: 'en', label: 'English' },
+  { value: 'hi', label: 'हिंदी' },
+]
+
+export function LanguageChoice({ isLabelHidden }: { isLabelHidden?: boolean }): ReactNode {
+  const { t } = useTranslation()
+  const choose = useMutation({ mutationFn: chooseLanguage })
+  return (
+    <RadioGroup
+      label={t('settings.language')}
+      isLabelHidden={isLabelHidden}
+      layout='chips'
+      options={LANGUAGE_CHOICES}
+      value={useLanguage()}
+      onChange={(language) => choose.mutate(language)}
+      error={choose.isError ? t('errors.api.no_answer') : undefined}
+    />
+  )
+}
