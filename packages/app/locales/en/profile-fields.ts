@@ -1,1 +1,97 @@
-export const profileFields = {} as const
+export const profileFields = {
+  chooseOne: 'Choose one to go on.',
+  chosen_one: '{{count}} chosen',
+  chosen_other: '{{count}} chosen',
+  chosenOf: '{{chosen}} chosen. You can choose up to {{max}}.',
+  full: 'You have chosen {{max}}. Remove one to add another.',
+  matches_one: '{{count}} match',
+  matches_other: '{{count}} matches',
+  gender: 'Gender',
+  lookingFor: 'Looking for',
+  country: 'Country',
+  accountType: {
+    label: 'Account type',
+    member: 'I have a disability.',
+    caregiver: 'I am the parent or guardian of an adult with a disability.',
+    supporter: 'I want to be a friend and give support.',
+  },
+  name: { label: 'Name', hint: 'A first name is enough. Other people will see it.' },
+  bio: {
+    label: 'About me',
+    hint: 'Leave out phone numbers, email addresses and where you live.',
+  },
+  talk: { label: 'How I like to talk', textOnly: 'Nobody can make a voice call to you.' },
+  interests: {
+    label: 'Interests',
+    find: 'Find an interest',
+    noMatch: 'No interest matches. Try another word, or clear the box to see them all.',
+  },
+  disabilities: {
+    label: 'Disabilities',
+    find: 'Find a disability',
+    noMatch: 'Nothing matches. Try another word, or type “other”.',
+    private: 'Keep my disabilities private',
+    privateHint: 'Nobody will see them or find you by them.',
+  },
+  birthDate: {
+    label: 'Date of birth',
+    day: 'Day',
+    month: 'Month',
+    year: 'Year',
+    hint: { IN: 'For example: 14 March 1992', US: 'For example: March 14 1992' },
+    readBack: {
+      IN: '{{day}} {{month}} {{year}}. You are {{age}}. Is that right?',
+      US: '{{month}} {{day}}, {{year}}. You are {{age}}. Is that right?',
+    },
+    fix: {
+      day: 'Type the day as a number from 1 to 31.',
+      month: 'Type the name of the month, like March.',
+      year: 'Type all 4 digits of the year, like 1992.',
+    },
+  },
+  city: {
+    label: 'City or town',
+    hint: 'Type its name, then choose it from the list.',
+    list: 'Places',
+    near: 'Near {{city}}',
+    required: 'Type the name of your city or town, then choose it from the list.',
+    found_one: '{{count}} place is listed below.',
+    found_other: '{{count}} places are listed below.',
+    noMatch:
+      'We did not find that place. Check the spelling and the country ({{country}}). If your village is missing, type the nearest town.',
+  },
+  location: {
+    label: 'Location',
+    why: 'Your location helps us find people near you. We keep only a rough point, within about 1 km. Other people never see it. They see only words like “under 25 km”.',
+    device: 'Use my approximate location',
+    centre: 'Use the center of {{city}}',
+    finding: 'Finding your location…',
+    found: 'We have your approximate location.',
+    refused: 'Location is not allowed, and that is fine. We will use the center of {{city}}.',
+    unavailable: 'We could not find your location. We will use the center of {{city}}.',
+    far: 'You are more than {{km}} km from {{city}} now, so we will use the center of {{city}}.',
+  },
+  rules: {
+    kind: {
+      title: 'Be kind.',
+      text: 'Do not insult, threaten or bully. Give people time to reply.',
+    },
+    real: { title: 'Be yourself.', text: 'Use your real age and your own photo.' },
+    money: {
+      title: 'No money.',
+      text: 'Never ask for money. Never send money, gift cards or codes.',
+    },
+    respect: {
+      title: 'No means no.',
+      text: 'Stop when someone says no. Do not send sexual messages.',
+    },
+    private: {
+      title: 'Keep private things private.',
+      text: 'You do not have to share your phone number or address.',
+    },
+    report: {
+      title: 'Tell us if something feels wrong.',
+      text: 'You can block or report anyone. We do not tell them.',
+    },
+  },
+} as const

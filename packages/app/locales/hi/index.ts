@@ -2,7 +2,6 @@ import { auth } from './auth'
 import { blocks } from './blocks'
 import { calls } from './calls'
 import { chat } from './chat'
-import { codes } from './codes'
 import { common } from './common'
 import { connections } from './connections'
 import { deletion } from './deletion'
@@ -30,7 +29,6 @@ export const hi = {
   blocks,
   calls,
   chat,
-  codes,
   common,
   connections,
   deletion,

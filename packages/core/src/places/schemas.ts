@@ -15,3 +15,11 @@ export const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
 })
+
+export const foundPlaceSchema = placeSchema.extend({
+  /** The town's own centre, which is public. It is nobody's position. */
+  centre: positionSchema,
+  /** A larger town close by, where the state has several places of this name. */
+  near: placeSchema.pick({ name: true, nameHi: true }).nullable(),
+})
+export type FoundPlace = z.infer<typeof foundPlaceSchema>

@@ -1,0 +1,41 @@
+import { Row } from '@saathi/ui/row'
+import { YStack } from '@saathi/ui/stacks'
+import BadgeCheck from 'lucide-react-native/icons/badge-check'
+import Flag from 'lucide-react-native/icons/flag'
+import Hand from 'lucide-react-native/icons/hand'
+import Heart from 'lucide-react-native/icons/heart'
+import Lock from 'lucide-react-native/icons/lock'
+import Wallet from 'lucide-react-native/icons/wallet'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+const RULES = [
+  ['kind', Heart],
+  ['real', BadgeCheck],
+  ['money', Wallet],
+  ['respect', Hand],
+  ['private', Lock],
+  ['report', Flag],
+] as const
+
+export function CommunityRules(): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <YStack>
+      {RULES.map(([rule, icon]) => {
+        const title = t(`profileFields.rules.${rule}.title`)
+        const text = t(`profileFields.rules.${rule}.text`)
+        return (
+          <Row
+            isFlush
+            key={rule}
+            icon={icon}
+            title={title}
+            subtitle={text}
+            label={`${title} ${text}`}
+          />
+        )
+      })}
+    </YStack>
+  )
+}

@@ -1,0 +1,76 @@
+import { type Position, toCell } from '@saathi/core/places/distance'
+import type { Place } from '@saathi/core/places/schemas'
+import { MAX_KM_FROM_CITY, settlePosition } from '@saathi/core/profiles/position'
+import { Banner } from '@saathi/ui/banner'
+import { RadioGroup } from '@saathi/ui/choice-group'
+import { YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import Building from 'lucide-react-native/icons/building'
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { FieldProps } from './field-props'
+import { type PositionFailure, readPosition } from './read-position'
+import { useCodeLabels } from './use-code-labels'
+
+type Source = 'device' | 'centre'
+type Status = 'finding' | 'found' | 'far' | PositionFailure
+
+/** A position, null for the city's centre, or undefined while the question is open. */
+type LocationFieldProps = FieldProps<Position | null | undefined, Position | null> & {
+  /** Given the centre, a position that is too far from it is dropped here and never sent. */
+  place: Place & { centre?: Position }
+}
+
+export function LocationField({ place, value, onChange, ...props }: LocationFieldProps): ReactNode {
+  const { t } = useTranslation()
+  const city = useCodeLabels().city(place)
+  const [status, setStatus] = useState<Status>()
+  // A reading counts only if nothing else was chosen, and the field was not left, while it came.
+  const latestChoice = useRef(0)
+  useEffect(() => () => void latestChoice.current++, [])
+
+  function settle(position: Position | null, outcome?: Status): void {
+    setStatus(outcome)
+    onChange(position)
+  }
+
+  async function choose(source: Source): Promise<void> {
+    const choice = ++latestChoice.current
+    if (source === 'centre') return settle(null)
+    setStatus('finding')
+    const reading = await readPosition()
+    if (choice !== latestChoice.current) return
+    if (typeof reading === 'string') return settle(null, reading)
+    const isFar =
+      place.centre && settlePosition(toCell(place.centre), reading).positionSource === 'too_far'
+    return isFar ? settle(null, 'far') : settle(reading, 'found')
+  }
+
+  const isFinding = status === 'finding'
+  const answered = value === null ? 'centre' : undefined
+  return (
+    <YStack gap='lg'>
+      <Text>{t('profileFields.location.why')}</Text>
+      <RadioGroup<Source>
+        ref={props.ref}
+        isLabelHidden
+        layout='rows'
+        label={t('profileFields.location.label')}
+        options={[
+          { value: 'device', label: t('profileFields.location.device'), icon: LocateFixed },
+          { value: 'centre', label: t('profileFields.location.centre', { city }), icon: Building },
+        ]}
+        value={value || isFinding ? 'device' : answered}
+        onChange={choose}
+        error={props.error && !isFinding ? t('profileFields.chooseOne') : undefined}
+      />
+      {status && (
+        <Banner
+          tone={status === 'found' ? 'success' : 'info'}
+          message={t(`profileFields.location.${status}`, { city, km: MAX_KM_FROM_CITY })}
+        />
+      )}
+    </YStack>
+  )
+}
