@@ -1,5 +1,6 @@
 import { registerAuth } from './auth/routes'
 import { registerBlocks } from './blocks/routes'
+import { registerCalls } from './calls/routes'
 import { registerConnections } from './connections/routes'
 import type { Context } from './context'
 import { registerDeletion } from './deletion/routes'
@@ -23,4 +24,5 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerWards,
   registerDeletion,
   registerGroups,
+  registerCalls,
 ]

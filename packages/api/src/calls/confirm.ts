@@ -1,0 +1,52 @@
+import { type Call, findCall, lockCall, type Side, updateCall } from '@saathi/queries/calls'
+import type { Db } from '@saathi/queries/db'
+import { changeUser, updateUser } from '@saathi/queries/users'
+import { countConfirmations } from '@saathi/queries/verifications'
+import { addHours } from 'date-fns'
+import type { Context } from '../context'
+import { Refusal } from '../refusal'
+import { isConfirmable, OTHER_SIDE, refuse, sideOfUser } from './rules'
+
+const CONFIRMATIONS_FOR_BADGE = 2
+/** Long enough for anyone to answer, and short enough to remember the face. */
+const HOURS_TO_CONFIRM = 1
+
+function isOpenToConfirm(call: Call): boolean {
+  const isRecent = call.endedAt !== null && new Date() < addHours(call.endedAt, HOURS_TO_CONFIRM)
+  return call.isOpen && isConfirmable(call) && isRecent
+}
+
+/** Whether the other side earns the badge by this side's confirmation, which is already stored. */
+async function earnsBadge(tx: Db, call: Call, side: Side): Promise<boolean> {
+  if (!call[`${OTHER_SIDE[side]}Earns`]) return false
+  if (call[`${side}Vouches`]) return true
+  if (side === 'caller') return false
+  return (await countConfirmations(tx, call.callerId)) >= CONFIRMATIONS_FOR_BADGE
+}
+
+export async function confirm({ db, hub }: Context, callId: string, userId: string): Promise<void> {
+  const found = await findCall(db, callId)
+  const side = found && sideOfUser(found, userId)
+  if (!side) throw new Refusal('not_found')
+  const confirmedId = found[`${OTHER_SIDE[side]}Id`]
+
+  const isVerified = await changeUser(db, confirmedId, async (tx) => {
+    const call = await lockCall(tx, callId)
+    if (!call || !isOpenToConfirm(call)) throw refuse('not_confirmable')
+    if (call[`${side}Confirmed`]) throw refuse('already_confirmed')
+    await updateCall(tx, callId, { [`${side}Confirmed`]: true })
+    const hasEarned = await earnsBadge(tx, call, side)
+    if (hasEarned) await updateUser(tx, confirmedId, { verified: true })
+    return hasEarned
+  })
+  if (isVerified)
+    hub.changed(
+      [confirmedId, userId],
+      'me',
+      'profiles',
+      'search',
+      'connections',
+      'channels',
+      'groups',
+    )
+}

@@ -1,0 +1,50 @@
+import type { CallRefusal, EndReason } from '@saathi/core/calls/schemas'
+import type { Call, CallRow, Side } from '@saathi/queries/calls'
+import { subSeconds } from 'date-fns'
+import { Refusal } from '../refusal'
+
+/** A side that no server has held for this long was on a server that is gone. */
+export const UNSEEN_SECONDS = 30
+
+export const SIDES: Side[] = ['caller', 'callee']
+export const OTHER_SIDE = { caller: 'callee', callee: 'caller' } as const
+
+const AT_DEADLINE = { ringing: 'no_answer', connecting: 'not_connected', live: 'time_up' } as const
+
+export function refuse(call: CallRefusal): Refusal {
+  return new Refusal('forbidden', { call })
+}
+
+export function sideOfSocket(call: CallRow, socketId: string): Side | undefined {
+  return SIDES.find((side) => call[`${side}SocketId`] === socketId)
+}
+
+export function sideOfUser(call: CallRow, userId: string): Side | undefined {
+  return SIDES.find((side) => call[`${side}Id`] === userId)
+}
+
+/** Why a call is over, whatever its two sides do. */
+export function dueEnding(call: Call, now: Date): EndReason | undefined {
+  if (call.state === 'ended') return undefined
+  if (!call.isOpen) return 'chat_closed'
+  return call.deadline && call.deadline <= now ? AT_DEADLINE[call.state] : undefined
+}
+
+export function isAbandoned(call: CallRow, now: Date): boolean {
+  const longAgo = subSeconds(now, UNSEEN_SECONDS)
+  return [call.callerSeenAt, call.calleeSeenAt].some((seenAt) => seenAt && seenAt <= longAgo)
+}
+
+export function isGoingOn(call: Call, now: Date): boolean {
+  return call.state !== 'ended' && !dueEnding(call, now)
+}
+
+export function isMissed({ calleeSocketId, endReason }: CallRow): boolean {
+  return calleeSocketId === null && endReason !== 'declined' && endReason !== 'chat_closed'
+}
+
+/** Both sides have seen each other, and the call is over. */
+export function isConfirmable(call: CallRow): boolean {
+  const wasSeen = call.hasVideo && call.startedAt !== null
+  return wasSeen && call.state === 'ended' && call.endReason !== 'chat_closed'
+}
