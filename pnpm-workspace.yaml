@@ -101,6 +101,7 @@ catalog:
   react-native: 0.86.3
   react-native-gesture-handler: ~2.32.0
   react-native-keyboard-controller: 1.21.9
+  react-native-incall-manager: 4.3.0
   react-native-passkeys: 0.4.2
   react-native-reanimated: 4.5.1
   react-native-safe-area-context: ~5.7.0
