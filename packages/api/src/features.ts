@@ -10,6 +10,7 @@ import { registerModeration } from './moderation/routes'
 import { registerPasskeys } from './passkeys/routes'
 import { registerProfiles } from './profiles/routes'
 import { registerReports } from './reports/routes'
+import { registerSearch } from './search/routes'
 import { registerWards } from './wards/routes'
 
 export const FEATURES: ((context: Context) => void)[] = [
@@ -17,6 +18,7 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerAuth,
   registerPasskeys,
   registerProfiles,
+  registerSearch,
   registerConnections,
   registerBlocks,
   registerReports,

@@ -1,15 +1,51 @@
-import { COUNTRIES } from '@saathi/core/places/countries'
-import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
+import { bigint, index, integer, pgTable, smallint, uuid } from 'drizzle-orm/pg-core'
 
-/** A narrow copy of the profiles that search may return. */
+/**
+ * The search index: narrow copies of the profiles that search may return. A profile has a row in
+ * its country's list of everyone, and one in the list of each interest and uncommon trait it has.
+ * Every row holds all that filters and order need, so a search reads nothing but an index.
+ */
 export const findable = pgTable(
   'findable',
   {
-    id: uuid().primaryKey(),
-    userId: uuid().notNull(),
-    country: text({ enum: COUNTRIES }).notNull(),
+    /** The list, the strip of the lattice and the longitude, as one number. */
+    slot: bigint({ mode: 'number' }).notNull(),
+    interests: bigint({ mode: 'bigint' }).notNull(),
+    /** Bits for gender, account type, looking-for, and disabilities unless they are private. */
+    traits: bigint({ mode: 'bigint' }).notNull(),
+    /** YYYYMMDD, in which a year of age is exactly 10,000. */
+    born: integer().notNull(),
+    list: smallint().notNull(),
+    /** Falls by one with each later day of activity. */
+    staleness: smallint().notNull(),
     latCell: smallint().notNull(),
     lngCell: smallint().notNull(),
+    id: uuid().notNull(),
+    userId: uuid().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  ({ slot, born, latCell, lngCell, interests, traits, id, userId, staleness, list }) => [
+    index('findable_by_place').on(
+      slot,
+      born,
+      latCell,
+      lngCell,
+      interests,
+      traits,
+      id,
+      userId,
+      staleness,
+    ),
+    index('findable_by_activity').on(
+      list,
+      staleness,
+      id,
+      born,
+      interests,
+      traits,
+      userId,
+      latCell,
+      lngCell,
+    ),
+    index('findable_by_user').on(userId),
+  ],
 )

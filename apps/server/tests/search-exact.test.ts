@@ -1,0 +1,131 @@
+import { suggest } from '@saathi/api/search/suggest'
+import { DISTANCES, FILTER_NAMES, withoutFilters } from '@saathi/core/search/filters'
+import { blocks } from '@saathi/db/schema/blocks'
+import { findable } from '@saathi/db/schema/findable'
+import { reports } from '@saathi/db/schema/reports'
+import { rebuildFindable, syncFindable } from '@saathi/queries/findable'
+import { createSearchEngine, type Hit, type SearchEngine } from '@saathi/queries/search/engine'
+import fc from 'fast-check'
+import { beforeAll, beforeEach, expect, test } from 'vitest'
+import { filters, HUBS, household, NOW } from './search/arbitraries'
+import { bruteForce } from './search/brute-force'
+import { insertCrowd, type Resident } from './search/crowd'
+import { setClock, useServer } from './support/server'
+
+const server = useServer()
+const crowd = fc.sample(fc.noBias(household), { seed: 4, numRuns: 1500 }).flat()
+const isAtHub = ({ latCell, lngCell }: Resident) =>
+  HUBS.some((hub) => hub.latCell === latCell && hub.lngCell === lngCell)
+const searchers = [...crowd.filter(isAtHub).slice(0, 40), ...crowd.slice(0, 20)]
+const searcher = fc.constantFrom(...searchers)
+
+const userIds = [...new Set(crowd.map(({ userId }) => userId))]
+const pairsFrom = (start: number) =>
+  [...new Set(searchers.map(({ userId }) => userId))].flatMap((own, at) =>
+    userIds.filter((_, other) => other % 97 === start + at).map((other) => ({ own, other })),
+  )
+const [blocked, blockedBy, reported] = [pairsFrom(0), pairsFrom(10), pairsFrom(20)].map((pairs) =>
+  pairs.filter(({ other }) => !searchers.some(({ userId }) => userId === other)),
+)
+const expected = (who: Resident, chosen) => {
+  const hidden = [...blocked, ...blockedBy, ...reported].filter(({ own }) => own === who.userId)
+  return bruteForce(
+    crowd,
+    hidden.map(({ other }) => other),
+    who,
+    chosen,
+  )
+}
+
+let engine: SearchEngine
+
+beforeAll(async () => {
+  await insertCrowd(server.db, crowd)
+  await server.db
+    .insert(blocks)
+    .values([
+      ...blocked.map(({ own, other }) => ({ blockerId: own, blockedId: other })),
+      ...blockedBy.map(({ own, other }) => ({ blockerId: other, blockedId: own })),
+    ])
+  await server.db
+    .insert(reports)
+    .values(
+      reported.map(({ own, other }) => ({
+        reporterId: own,
+        targetUserId: other,
+        targetProfileId: other,
+        reason: 'spam',
+      })),
+    )
+  await rebuildFindable(server.db)
+  engine = createSearchEngine(server.db)
+})
+beforeEach(() => setClock(NOW))
+
+test('paging to the end yields what brute force does, once each and in order', async () => {
+  let total = 0
+  await fc.assert(
+    fc.asyncProperty(
+      searcher,
+      filters,
+      fc.integer({ min: 12, max: 51 }),
+      async (who, chosen, size) => {
+        const found: Hit[] = []
+        let page: Hit[]
+        do {
+          page = await engine.find(who, chosen, size, found.at(-1))
+          found.push(...page)
+        } while (page.length === size)
+        expect(found.map(({ id }) => id)).toEqual(expected(who, chosen))
+        total += found.length
+      },
+    ),
+    { seed: 11, numRuns: 150, unbiased: true },
+  )
+  expect(total).toBeGreaterThan(5000)
+})
+
+test('short pages, which stop reading soonest, are right from any place in the order', async () => {
+  await fc.assert(
+    fc.asyncProperty(searcher, filters, fc.nat(400), fc.nat(3), async (who, chosen, skip, more) => {
+      const before = skip % 2 ? await engine.find(who, chosen, skip) : []
+      const page = await engine.find(who, chosen, more + 1, before.at(-1))
+      expect(page.map(({ id }) => id)).toEqual(
+        expected(who, chosen).slice(before.length, before.length + more + 1),
+      )
+    }),
+    { seed: 12, numRuns: 200, unbiased: true },
+  )
+})
+
+test('an empty search suggests the nearest radius with someone, and drops no filter needlessly', async () => {
+  await fc.assert(
+    fc.asyncProperty(searcher, filters, async (who, chosen) => {
+      fc.pre(expected(who, chosen).length === 0)
+      const finds = (dropped, distanceKm) =>
+        expected(who, { ...withoutFilters(chosen, dropped), distanceKm }).length > 0
+      const { distanceKm, dropFilters } = await suggest(engine, who, chosen)
+      const allowed = DISTANCES.slice(DISTANCES.indexOf(chosen.distanceKm))
+      expect(allowed.find((distance) => finds(dropFilters, distance))).toBe(distanceKm)
+      for (const kept of dropFilters) {
+        expect(
+          finds(
+            dropFilters.filter((name) => name !== kept),
+            'any',
+          ),
+        ).toBe(false)
+      }
+      if (dropFilters.length > 1) {
+        expect(FILTER_NAMES.filter((name) => finds([name], 'any'))).toEqual([])
+      }
+    }),
+    { seed: 13, numRuns: 60, unbiased: true },
+  )
+})
+
+test('syncing accounts one by one writes the rows that a rebuild does', async () => {
+  const rows = () => server.db.select().from(findable).orderBy(findable.slot, findable.id)
+  const rebuilt = await rows()
+  for (const id of userIds.slice(0, 60)) await syncFindable(server.db, id)
+  expect(await rows()).toEqual(rebuilt)
+})

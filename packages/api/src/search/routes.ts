@@ -1,0 +1,57 @@
+import { searchRoute } from '@saathi/core/search/routes'
+import { PAGE_SIZE } from '@saathi/core/search/schemas'
+import { loadPeople } from '@saathi/queries/people'
+import { createSearchEngine } from '@saathi/queries/search/engine'
+import type { Searcher } from '@saathi/queries/search/plan'
+import { findOrCreateKey } from '@saathi/queries/server-keys'
+import type { Context } from '../context'
+import { loadActing } from '../people/acting'
+import { type Perspective, toCard } from '../people/present'
+import { openCursor, sealCursor } from './cursor'
+import { suggest } from './suggest'
+
+/** A page every 4 seconds for a whole hour: more than anyone reads, and slow going for a scraper. */
+export const SEARCH_LIMIT = { max: 1000, timeWindow: 60 * 60_000 }
+
+/** Private disabilities count here: they steer the searcher's own results, which nobody else sees. */
+function toSearcher({ user, profile }: Perspective): Searcher {
+  const { id: userId, country, latCell, lngCell } = user
+  const { interests, disabilities } = profile
+  return { userId, country, latCell, lngCell, interests, disabilities }
+}
+
+export function registerSearch({ serve, db, scheduler }: Context): void {
+  const engine = createSearchEngine(db)
+  scheduler.sweep(engine.refresh)
+  let cursorKey: Buffer | undefined
+
+  serve(
+    searchRoute,
+    async ({ query, viewer }) => {
+      const { actingForWardId, cursor, limit = PAGE_SIZE.usual, ...filters } = query
+      const acting = await loadActing(db, viewer.id, actingForWardId)
+      const searcher = toSearcher(acting)
+      cursorKey ??= await findOrCreateKey(db, 'search_cursor')
+      const after = cursor ? openCursor(cursorKey, acting.profile.id, cursor) : undefined
+
+      const hits = await engine.find(searcher, filters, limit + 1, after)
+      if (hits.length === 0) {
+        const suggestion = after ? null : await suggest(engine, searcher, filters)
+        return { items: [], nextCursor: null, suggestion }
+      }
+
+      const ids = hits.slice(0, limit).map(({ id }) => id)
+      const people = await loadPeople(db, viewer.id, ids)
+      const last = hits.length > limit && hits[limit - 1]
+      return {
+        items: ids.flatMap((id) => {
+          const person = people.get(id)
+          return person?.isVisible ? [toCard(person, acting)] : []
+        }),
+        nextCursor: last ? sealCursor(cursorKey, acting.profile.id, last) : null,
+        suggestion: null,
+      }
+    },
+    { rateLimit: SEARCH_LIMIT },
+  )
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod'
+import { idSchema, listOf } from '../api/schemas'
+import { cardSchema } from '../people/schemas'
+import { MIN_AGE } from '../profiles/age'
+import { ACCOUNT_TYPES, DISABILITIES, GENDERS, INTERESTS, LOOKING_FOR } from '../profiles/codes'
+import { parseWholeNumber, toAsciiDigits } from '../text/digits'
+import { DISTANCES, FILTER_NAMES, type Filters, TOP_SEARCH_AGE } from './filters'
+
+export const PAGE_SIZE = { usual: 20, max: 50 }
+
+/** A number as it is typed or sent. Blank is the same as left out. */
+function wholeNumber(
+  min: number,
+  max: number,
+): z.ZodOptional<z.ZodType<number | undefined, string>> {
+  return z
+    .string()
+    .transform((text) => (text.trim() === '' ? undefined : (parseWholeNumber(text) ?? Number.NaN)))
+    .pipe(z.number('not_a_number').min(min).max(max).optional())
+    .optional()
+}
+
+/** Codes separated by commas. `any` among them takes the filter off. */
+function codeList<const Code extends string>(
+  codes: readonly Code[],
+): z.ZodType<Code[], string | undefined> {
+  return z
+    .string()
+    .default('')
+    .transform((text) => text.toLowerCase().match(/[^\s,]+/g) ?? ([] as string[]))
+    .pipe(z.array(z.enum([...codes, 'any'])))
+    .transform((chosen: string[]) =>
+      chosen.includes('any') ? [] : codes.filter((code) => chosen.includes(code)),
+    )
+    .describe(`Any of these, separated by commas: ${codes.join(', ')}`)
+}
+
+const ageSchema = wholeNumber(MIN_AGE, TOP_SEARCH_AGE)
+
+export const ageRangeSchema = z
+  .object({ minAge: ageSchema, maxAge: ageSchema })
+  .refine(({ minAge = MIN_AGE, maxAge = TOP_SEARCH_AGE }) => minAge <= maxAge, {
+    path: ['maxAge'],
+    error: 'reversed_range',
+  })
+
+export const searchQuerySchema = ageRangeSchema.safeExtend({
+  distanceKm: z
+    .string()
+    .default('any')
+    .transform((text) => toAsciiDigits(text).trim().toLowerCase() || 'any')
+    .pipe(z.enum(DISTANCES))
+    .describe(`One of: ${DISTANCES.join(', ')}`),
+  gender: codeList(GENDERS),
+  interests: codeList(INTERESTS),
+  disabilities: codeList(['same', ...DISABILITIES]),
+  lookingFor: codeList(LOOKING_FOR),
+  role: codeList(ACCOUNT_TYPES),
+  actingForWardId: idSchema.optional(),
+  cursor: z.string().max(200).optional(),
+  limit: wholeNumber(1, PAGE_SIZE.max),
+})
+export type SearchQuery = z.input<typeof searchQuerySchema>
+
+export function toSearchQuery(filters: Filters): SearchQuery {
+  const list = (codes: string[]): string | undefined => codes.join(',') || undefined
+  return {
+    distanceKm: filters.distanceKm,
+    minAge: filters.minAge?.toString(),
+    maxAge: filters.maxAge?.toString(),
+    gender: list(filters.gender),
+    interests: list(filters.interests),
+    disabilities: list(filters.disabilities),
+    lookingFor: list(filters.lookingFor),
+    role: list(filters.role),
+  }
+}
+
+/** The smallest change that makes an empty search find someone. */
+const suggestionSchema = z.object({
+  distanceKm: z.enum(DISTANCES),
+  dropFilters: z.array(z.enum(FILTER_NAMES)),
+})
+export type Suggestion = z.infer<typeof suggestionSchema>
+
+export const searchPageSchema = listOf(cardSchema).extend({
+  /** Only with an empty first page, and only if the country has anyone to find. */
+  suggestion: suggestionSchema.nullable(),
+})
+export type SearchPage = z.infer<typeof searchPageSchema>

@@ -1,0 +1,71 @@
+import { COUNTRIES, type Country } from '@saathi/core/places/countries'
+import {
+  ACCOUNT_TYPES,
+  DISABILITIES,
+  GENDERS,
+  INTERESTS,
+  LOOKING_FOR,
+} from '@saathi/core/profiles/codes'
+import { type SQL, sql } from 'drizzle-orm'
+
+// How profiles are written as numbers in the search index. `search_ring` reads the same layout.
+
+/**
+ * Codes that stand for consecutive positions, with room to grow. Positions below 64 are the bits
+ * of `interests`, the others those of `traits`, and each also numbers a list.
+ */
+export type Field<Code extends string = string> = {
+  codes: readonly Code[]
+  first: number
+  room: number
+}
+
+export const FIELDS = {
+  interests: { codes: INTERESTS, first: 0, room: 63 },
+  gender: { codes: GENDERS, first: 64, room: 6 },
+  role: { codes: ACCOUNT_TYPES, first: 70, room: 5 },
+  lookingFor: { codes: LOOKING_FOR, first: 75, room: 5 },
+  disabilities: { codes: DISABILITIES, first: 80, room: 47 },
+} satisfies Record<string, Field>
+
+export const EVERYONE = 127
+const LISTS_PER_COUNTRY = 128
+
+export function positionsOf<Code extends string>(
+  { codes, first }: Field<Code>,
+  chosen: readonly Code[],
+): number[] {
+  return chosen.map((code) => first + codes.indexOf(code))
+}
+
+/** So many people have these that a list of them would cost more than it saves. */
+export const UNLISTED: readonly number[] = [
+  ...positionsOf(FIELDS.gender, ['woman', 'man']),
+  ...positionsOf(FIELDS.role, ['member']),
+  ...positionsOf(FIELDS.lookingFor, LOOKING_FOR),
+]
+
+export function maskOf(positions: readonly number[]): bigint {
+  return positions.reduce((mask, position) => mask | (1n << BigInt(position % 64)), 0n)
+}
+
+export function listOf(country: Country, position: number): number {
+  return COUNTRIES.indexOf(country) * LISTS_PER_COUNTRY + position
+}
+
+export function listSql(country: SQL, position: SQL): SQL {
+  return sql`(array_position(${sql.param(COUNTRIES)}::text[], ${country}) - 1)
+    * ${LISTS_PER_COUNTRY}::integer + ${position}`
+}
+
+const STRIP_LENGTH = 2 ** 16
+const ORIGIN = 2 ** 30 + STRIP_LENGTH / 2
+
+/** A place inside a list: the low half of a slot. */
+export function offsetOf(strip: number, lngCell: number): number {
+  return ORIGIN + strip * STRIP_LENGTH + lngCell
+}
+
+export function slotSql(list: SQL, strip: SQL, lngCell: SQL): SQL {
+  return sql`(${list}::bigint << 32) + ${ORIGIN}::integer + ${strip} * ${STRIP_LENGTH}::integer + ${lngCell}`
+}
