@@ -76,11 +76,16 @@ CREATE TABLE "connections" (
 );
 --> statement-breakpoint
 CREATE TABLE "findable" (
-	"id" uuid PRIMARY KEY NOT NULL,
-	"user_id" uuid NOT NULL,
-	"country" text NOT NULL,
+	"slot" bigint NOT NULL,
+	"interests" bigint NOT NULL,
+	"traits" bigint NOT NULL,
+	"born" integer NOT NULL,
+	"list" smallint NOT NULL,
+	"staleness" smallint NOT NULL,
 	"lat_cell" smallint NOT NULL,
-	"lng_cell" smallint NOT NULL
+	"lng_cell" smallint NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "group_invitations" (
@@ -187,6 +192,11 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_once_per_client_id" UNIQUE("reporter_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "server_keys" (
+	"name" text PRIMARY KEY NOT NULL,
+	"key" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"refresh_hash" text PRIMARY KEY NOT NULL,
 	"access_hash" text NOT NULL,
@@ -273,7 +283,9 @@ CREATE INDEX "connections_from_user_id_to_user_id_index" ON "connections" USING 
 CREATE INDEX "connections_to_user_id_from_user_id_index" ON "connections" USING btree ("to_user_id","from_user_id");--> statement-breakpoint
 CREATE INDEX "connections_channel_id_index" ON "connections" USING btree ("channel_id") WHERE state = 'accepted';--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_one_live_per_pair" ON "connections" USING btree (least(from_profile_id, to_profile_id),greatest(from_profile_id, to_profile_id)) WHERE state in ('pending', 'accepted');--> statement-breakpoint
-CREATE INDEX "findable_user_id_index" ON "findable" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "findable_by_place" ON "findable" USING btree ("slot","born","lat_cell","lng_cell","interests","traits","id","user_id","staleness");--> statement-breakpoint
+CREATE INDEX "findable_by_activity" ON "findable" USING btree ("list","staleness","id","born","interests","traits","user_id","lat_cell","lng_cell");--> statement-breakpoint
+CREATE INDEX "findable_by_user" ON "findable" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "group_invitations_invitee_id_index" ON "group_invitations" USING btree ("invitee_id");--> statement-breakpoint
 CREATE INDEX "group_invitations_inviter_id_index" ON "group_invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "passkeys_account_id_index" ON "passkeys" USING btree ("account_id");--> statement-breakpoint
