@@ -1,2 +1,3 @@
-import { build } from './built-server';
-build();
+import { build } from './built-server'
+
+build()

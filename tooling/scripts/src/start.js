@@ -1,3 +1,4 @@
-import { build, runServer } from './built-server';
-build();
-await runServer();
+import { build, runServer } from './built-server'
+
+build()
+await runServer()

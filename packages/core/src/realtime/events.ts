@@ -8,17 +8,19 @@ import type { Card } from '../people/schemas'
 export const clientEvents = { ...chatClientEvents, ...callClientEvents }
 export type ClientEventName = keyof typeof clientEvents
 
-/** A kind of data that the app holds a copy of. */
-export type Topic =
-  | 'me'
-  | 'profiles'
-  | 'wards'
-  | 'search'
-  | 'connections'
-  | 'channels'
-  | 'groups'
-  | 'blocks'
-  | 'moderation'
+/** The kinds of data that the app holds a copy of. */
+export const TOPICS = [
+  'me',
+  'profiles',
+  'wards',
+  'search',
+  'connections',
+  'channels',
+  'groups',
+  'blocks',
+  'moderation',
+] as const
+export type Topic = (typeof TOPICS)[number]
 
 export type ServerEvents = ChatServerEvents &
   CallServerEvents & {
