@@ -89,6 +89,7 @@ catalog:
   lan-network: ^0.2.1
   lucide-react-native: ^1.89.0
   nodemailer: ^11.4.4
+  p-limit: ^7.3.3
   pg: ^8.23.1
   pino: ^10.4.0
   postal-mime: ^4.3.1

@@ -8,6 +8,7 @@ import { registerGroups } from './groups/routes'
 import { registerHealth } from './health/routes'
 import { registerModeration } from './moderation/routes'
 import { registerPasskeys } from './passkeys/routes'
+import { registerPhotos } from './photos/routes'
 import { registerProfiles } from './profiles/routes'
 import { registerReports } from './reports/routes'
 import { registerSearch } from './search/routes'
@@ -23,6 +24,7 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerBlocks,
   registerReports,
   registerModeration,
+  registerPhotos,
   registerWards,
   registerDeletion,
   registerGroups,

@@ -7,7 +7,12 @@ import { SERVER_URL } from './server-url'
 const TIMEOUT_MS = 20_000
 const UPLOAD_TIMEOUT_MS = 120_000
 
-export type RequestOptions = { signal?: AbortSignal; formData?: FormData }
+export type RequestOptions = {
+  signal?: AbortSignal
+  formData?: FormData
+  /** How much of the body has been sent, from 0 to 1. */
+  onProgress?: (fraction: number) => void
+}
 export type AnyRequest = RequestOptions & { params?: unknown; query?: unknown; body?: unknown }
 
 export const http = axios.create({ baseURL: `${SERVER_URL}/api` })
@@ -34,7 +39,7 @@ function toApiError(response: AxiosResponse | undefined): ApiError {
 /** One request, with no refresh and no retry. */
 export async function sendRequest<R extends Route>(
   route: R,
-  { params, query, body, formData, signal }: AnyRequest,
+  { params, query, body, formData, signal, onProgress }: AnyRequest,
   accessToken?: string,
 ): Promise<RouteOutput<R>> {
   const response = await http
@@ -50,6 +55,7 @@ export async function sendRequest<R extends Route>(
       },
       timeout: formData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
       signal,
+      onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
     })
     .catch((error: unknown) => {
       throw axios.isAxiosError(error) && !signal?.aborted ? toApiError(error.response) : error

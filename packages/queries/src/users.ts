@@ -1,6 +1,7 @@
 import { profiles } from '@saathi/db/schema/profiles'
 import { users } from '@saathi/db/schema/users'
-import { eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
+import { maySee } from './access'
 import { lockAccounts } from './accounts'
 import { type Db, isAnyOf, only } from './db'
 import { syncFindable } from './findable'
@@ -83,14 +84,11 @@ export async function eraseProfiles(tx: Db, ids: string[]): Promise<void> {
     .where(isAnyOf(profiles.id, ids))
 }
 
-/** Everyone whose app may hold this user's name or photo: from a request, a chat or a block. */
-export async function listAcquaintances(db: Db, userId: string): Promise<string[]> {
-  const { rows } = await db.execute<{ id: string }>(sql`
-    select to_user_id as id from connections where from_user_id = ${userId}
-    union select from_user_id from connections where to_user_id = ${userId}
-    union select blocker_id from blocks where blocked_id = ${userId}
-    union select theirs.user_id from channel_members mine
-      join channel_members theirs using (channel_id)
-      where mine.user_id = ${userId} and theirs.user_id <> ${userId}`)
-  return rows.map((row) => row.id)
+/** Those of these accounts that may see the user's profiles. */
+export async function keepViewersOf(db: Db, userId: string, ids: string[]): Promise<string[]> {
+  const viewers = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(isAnyOf(users.id, ids), maySee(users.id, userId)))
+  return viewers.map(({ id }) => id)
 }

@@ -1,24 +1,31 @@
-import { deleteUserRoute, restoreUserRoute } from '@saathi/core/deletion/routes'
+import { deleteUserRoute, exportDataRoute, restoreUserRoute } from '@saathi/core/deletion/routes'
 import { erasureTime } from '@saathi/core/deletion/rules'
 import { findAccount, updateAccount } from '@saathi/queries/accounts'
+import { cancelPendingRequests } from '@saathi/queries/connections'
 import { deleteSessionsOf } from '@saathi/queries/sessions'
 import { changeUser } from '@saathi/queries/users'
+import { announceChanges } from '../connections/announce'
 import type { Context } from '../context'
 import { reloadUser } from '../profiles/load-user'
-import { announceChange, changeSelf, requireOwnId } from '../profiles/own'
+import { changeSelf, requireOwnId } from '../profiles/own'
 import { Refusal } from '../refusal'
+import { eraseExpiredAccounts } from './erase'
+import { exportData } from './export'
+
+const EXPORT_RATE = { max: 5, timeWindow: 60_000 }
 
 export function registerDeletion(context: Context): void {
-  const { serve, db, events } = context
+  const { serve, db, events, scheduler } = context
 
   serve(deleteUserRoute, async ({ params, viewer }) => {
     requireOwnId(params, viewer)
-    await changeSelf(db, viewer, async (tx) => {
+    const cancelled = await changeSelf(db, viewer, async (tx) => {
       await updateAccount(tx, viewer.id, { deletedAt: new Date() })
       await deleteSessionsOf(tx, viewer.id)
+      return cancelPendingRequests(tx, viewer.id)
     })
     await events.emit('account:closed', { userId: viewer.id, cause: 'deleted' })
-    await announceChange(context, viewer.id)
+    await announceChanges(context, cancelled)
   })
 
   serve(restoreUserRoute, async ({ caller }) => {
@@ -30,10 +37,11 @@ export function registerDeletion(context: Context): void {
       await updateAccount(tx, id, { deletedAt: null })
       return true
     })
-    if (wasDeleted) {
-      await events.emit('account:reopened', { userId: id })
-      await announceChange(context, id)
-    }
+    if (wasDeleted) await events.emit('account:reopened', { userId: id })
     return reloadUser(context, id)
   })
+
+  serve(exportDataRoute, ({ viewer }) => exportData(context, viewer), { rateLimit: EXPORT_RATE })
+
+  scheduler.sweep(() => eraseExpiredAccounts(context))
 }

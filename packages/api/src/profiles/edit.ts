@@ -2,13 +2,15 @@ import type { Country } from '@saathi/core/places/countries'
 import { ageOn, birthDateForAge, todayIn } from '@saathi/core/profiles/age'
 import type { UserChange } from '@saathi/core/profiles/schemas'
 import { updateAccount } from '@saathi/queries/accounts'
+import { type ConnectionRow, cancelPendingRequests } from '@saathi/queries/connections'
 import type { Db } from '@saathi/queries/db'
 import type { PersonRow } from '@saathi/queries/people'
 import { type UserRow, updateProfile, updateUser } from '@saathi/queries/users'
+import { resetVerification } from '@saathi/queries/verifications'
 import { listWards } from '@saathi/queries/wards'
 import { Refusal } from '../refusal'
 import { relocate } from './place'
-import { requireAdult, requireMemberForDisabilities, withoutBadge } from './rules'
+import { requireAdult, requireMemberForDisabilities } from './rules'
 
 /** The US can be a day behind India, which must not take a year off the age that was given. */
 async function keepWardAges(tx: Db, user: UserRow, country: Country): Promise<void> {
@@ -23,12 +25,12 @@ async function keepWardAges(tx: Db, user: UserRow, country: Country): Promise<vo
   }
 }
 
-/** Applies all of an edit, or refuses all of it. */
+/** Applies all of an edit, or refuses all of it. Gives the requests that it cancelled. */
 export async function editUser(
   tx: Db,
   { user, profile }: PersonRow,
   change: UserChange,
-): Promise<void> {
+): Promise<ConnectionRow[]> {
   const {
     role = user.role,
     country = user.country,
@@ -53,7 +55,6 @@ export async function editUser(
     role,
     paused,
     ...relocate(user, { country, placeId, geo }),
-    ...(hasNewBirthDate && withoutBadge()),
   })
   await updateProfile(tx, profile.id, {
     ...fields,
@@ -61,5 +62,8 @@ export async function editUser(
     ...(role !== 'member' && { disabilities: [] }),
   })
   if (language) await updateAccount(tx, user.id, { language })
-  if (hasNewCountry) await keepWardAges(tx, user, country)
+  if (hasNewBirthDate) await resetVerification(tx, user.id)
+  if (!hasNewCountry) return []
+  await keepWardAges(tx, user, country)
+  return cancelPendingRequests(tx, user.id)
 }

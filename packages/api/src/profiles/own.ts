@@ -1,6 +1,7 @@
+import { listContactIds } from '@saathi/queries/contacts'
 import type { Db } from '@saathi/queries/db'
 import { findPerson, type PersonRow } from '@saathi/queries/people'
-import { changeUser, listAcquaintances } from '@saathi/queries/users'
+import { changeUser, keepViewersOf } from '@saathi/queries/users'
 import type { Viewer } from '../auth/authenticate'
 import type { Services } from '../context'
 import { Refusal } from '../refusal'
@@ -26,5 +27,6 @@ export function changeSelf<Result>(
 export async function announceChange({ db, hub }: Services, userId: string): Promise<void> {
   const shown = ['profiles', 'connections', 'channels', 'groups'] as const
   hub.changed([userId], 'me', 'wards', 'search', ...shown)
-  hub.changed(await listAcquaintances(db, userId), 'blocks', ...shown)
+  // Someone who is blocked hears nothing, as from a suspended account.
+  hub.changed(await keepViewersOf(db, userId, await listContactIds(db, userId)), ...shown)
 }

@@ -9,6 +9,8 @@ import { updateAccount } from '@saathi/queries/accounts'
 import { findPerson } from '@saathi/queries/people'
 import { changeUser, findUser, insertProfile, insertUser } from '@saathi/queries/users'
 import { utcToday } from '../auth/authenticate'
+import { announceChanges } from '../connections/announce'
+import { loadLiveConnection } from '../connections/present'
 import type { Context } from '../context'
 import { loadActing } from '../people/acting'
 import { Refusal } from '../refusal'
@@ -43,12 +45,14 @@ export function registerProfiles(context: Context): void {
   serve(getProfileRoute, async ({ params, query, viewer }) => {
     const person = await findPerson(db, viewer.id, params.id)
     if (!person?.isVisible) throw new Refusal('not_found')
-    return toProfile(person, await loadActing(db, viewer.id, query.actingForWardId), null)
+    const reader = await loadActing(db, viewer.id, query.actingForWardId)
+    return toProfile(person, reader, await loadLiveConnection(db, reader, person))
   })
 
   serve(updateUserRoute, async ({ params, body, viewer }) => {
     requireOwnId(params, viewer)
-    await changeSelf(db, viewer, (tx, self) => editUser(tx, self, body))
+    const cancelled = await changeSelf(db, viewer, (tx, self) => editUser(tx, self, body))
+    await announceChanges(context, cancelled)
     await announceChange(context, viewer.id)
     return reloadUser(context, viewer.id)
   })

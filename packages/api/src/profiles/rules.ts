@@ -1,7 +1,6 @@
 import type { Country } from '@saathi/core/places/countries'
 import { birthDateProblem } from '@saathi/core/profiles/age'
 import type { AccountType, Disability } from '@saathi/core/profiles/codes'
-import type { UserRow } from '@saathi/queries/users'
 import { Refusal } from '../refusal'
 
 export function requireAdult(birthDate: string, country: Country): void {
@@ -15,9 +14,4 @@ export function requireMemberForDisabilities(role: AccountType, disabilities?: D
   if (role !== 'member' && disabilities?.length) {
     throw new Refusal('invalid', { disabilities: 'members_only' })
   }
-}
-
-/** What a new photo or birth date does to a user: others confirmed the old ones. */
-export function withoutBadge(): Partial<UserRow> {
-  return { verified: false, identityChangedAt: new Date() }
 }

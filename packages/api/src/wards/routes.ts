@@ -5,7 +5,8 @@ import {
   removeWardRoute,
   updateWardRoute,
 } from '@saathi/core/wards/routes'
-import { MAX_WARDS, type Ward } from '@saathi/core/wards/schemas'
+import { MAX_WARDS } from '@saathi/core/wards/schemas'
+import { endConnectionsOfProfile } from '@saathi/queries/connections'
 import type { Db } from '@saathi/queries/db'
 import {
   eraseProfiles,
@@ -15,21 +16,11 @@ import {
   updateProfile,
 } from '@saathi/queries/users'
 import { listEveryWard, listWards } from '@saathi/queries/wards'
+import { announceChanges } from '../connections/announce'
 import type { Context } from '../context'
 import { announceChange, changeSelf } from '../profiles/own'
-import { toProfile } from '../profiles/present'
 import { Refusal } from '../refusal'
-
-function toWard(profile: ProfileRow, user: UserRow): Ward {
-  if (profile.removedAt) throw new Refusal('not_found')
-  return {
-    ...toProfile({ profile, user }, { profile, user }, null),
-    caregiverId: user.id,
-    disabilities: profile.disabilities,
-    hideDisabilities: profile.hideDisabilities,
-    createdAt: profile.createdAt.toISOString(),
-  }
-}
+import { toWard } from './present'
 
 function datesForAge(age: number, user: UserRow): Pick<ProfileRow, 'birthDate' | 'ageCheckedOn'> {
   if (age < MIN_AGE) throw new Refusal('underage', { age: 'ward_underage' })
@@ -83,10 +74,12 @@ export function registerWards(context: Context): void {
   )
 
   serve(removeWardRoute, async ({ params, viewer }) => {
-    await changeSelf(db, viewer, async (tx, { user }) => {
+    const ended = await changeSelf(db, viewer, async (tx, { user }) => {
       const { id } = await requireOwnWard(tx, user, params.id)
       await eraseProfiles(tx, [id])
+      return endConnectionsOfProfile(tx, user.id, id)
     })
+    await announceChanges(context, ended)
     await announceChange(context, viewer.id)
   })
 }

@@ -1,1 +1,36 @@
-export const wards = {} as const
+export const wards = {
+  title: 'People I care for',
+  intro:
+    'Each person has their own profile. You look for friends and write messages for them. Others see "Managed by caregiver".',
+  emptyTitle: 'No one yet',
+  empty: 'Add a person you care for. Then you can look for friends for them.',
+  notCaregiver: 'This is for caregivers. You can change your account type in My profile.',
+  add: 'Add a person',
+  editTitle: 'Edit {{name}}',
+  findFriends: 'Find friends',
+  findFriendsFor: 'Find friends for {{name}}',
+  editSpoken: 'Edit {{name}}',
+  remove: 'Remove this person',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'Their profile is erased. Their requests and friendships end, and their chats close. You cannot undo this.',
+  removed: '{{name}} was removed.',
+  waiting: 'Waiting to be sent',
+  form: {
+    name: 'Their name',
+    nameHint: 'A first name is enough.',
+    age: 'Their age',
+    ageHint: 'They must be 18 or over. We add a year each year.',
+    notAnAge: 'Type their age as a number, like 25.',
+    gender: 'Their gender',
+    interests: 'Their interests',
+    disabilities: 'Their disabilities (optional)',
+    disabilitiesHint: 'People who open their profile will see these, unless you keep them private.',
+    private: 'Keep their disabilities private',
+    privateHint: 'No one else sees them, and no one finds this profile by them.',
+    bio: 'About them (optional)',
+    bioHint: 'Ask them what they want to say. Do not add a phone number or email address.',
+    talk: 'How they like to talk (optional)',
+    consent: 'I am their parent or guardian, and they know about this profile.',
+  },
+} as const

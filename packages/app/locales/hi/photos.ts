@@ -1,3 +1,17 @@
 import type { Translation } from '../translation'
 
-export const photos: Translation<'photos'> = {}
+export const photos: Translation<'photos'> = {
+  choose: 'फ़ोटो चुनें',
+  replace: 'दूसरी फ़ोटो चुनें',
+  remove: 'फ़ोटो हटाएँ',
+  chosen: 'फ़ोटो चुन ली गई।',
+  removed: 'फ़ोटो हटा दी गई।',
+  yours: 'आपकी फ़ोटो',
+  advice:
+    'अपने चेहरे की फ़ोटो चुनें। उसमें आपका पता या कोई कागज़ न दिखे। फ़ोटो कहाँ ली गई थी, यह जानकारी हम हटा देते हैं।',
+  description: 'अपनी फ़ोटो के बारे में लिखें (ज़रूरी नहीं)',
+  descriptionHint:
+    'जो लोग फ़ोटो नहीं देख सकते, स्क्रीन रीडर उन्हें यह पढ़कर सुनाता है। जैसे: मुस्कुराता चेहरा, छोटे बाल और चश्मा।',
+  sending: 'आपकी फ़ोटो भेजी जा रही है',
+  sent: 'आपकी फ़ोटो {{percent}}% भेज दी गई है।',
+}

@@ -1,5 +1,6 @@
 import { defineRoute } from '../api/route'
 import { ownIdParamsSchema, userSchema } from '../profiles/schemas'
+import { dataExportSchema } from './schemas'
 
 export const deleteUserRoute = defineRoute({
   method: 'DELETE',
@@ -14,4 +15,11 @@ export const restoreUserRoute = defineRoute({
   summary: 'Restores a deleted account',
   access: 'returning',
   response: userSchema,
+})
+
+export const exportDataRoute = defineRoute({
+  method: 'GET',
+  path: '/users/me/export',
+  summary: "A copy of the caller's own data",
+  response: dataExportSchema,
 })

@@ -4,7 +4,7 @@ import { POSITION_SOURCES } from '@saathi/core/profiles/position'
 import { sql } from 'drizzle-orm'
 import { bigint, boolean, check, date, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core'
 import { accounts } from './accounts'
-import { createdAt, instant } from './columns'
+import { createdAt } from './columns'
 
 /** What an onboarded account shares with its wards: its type, its place and its standing. */
 export const users = pgTable(
@@ -22,8 +22,6 @@ export const users = pgTable(
     /** The times of the latest changes of place, oldest first, in milliseconds. */
     placeChanges: bigint({ mode: 'number' }).array().notNull().default([]),
     verified: boolean().notNull().default(false),
-    /** When the photo or birth date last changed. Earlier verifications no longer count. */
-    identityChangedAt: instant(),
     paused: boolean().notNull().default(false),
     /** The latest day of use, in UTC. It orders search results and is never shown. */
     activeOn: date().notNull(),

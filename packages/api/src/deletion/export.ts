@@ -1,0 +1,72 @@
+import type { PageQuery } from '@saathi/core/api/paging'
+import type { DataExport } from '@saathi/core/deletion/schemas'
+import { listBlocks } from '@saathi/queries/blocks'
+import { listConnections } from '@saathi/queries/connections'
+import type { Db } from '@saathi/queries/db'
+import { listMessagesBy } from '@saathi/queries/deletion'
+import { listGroups } from '@saathi/queries/groups'
+import { findPerson, loadPeople } from '@saathi/queries/people'
+import { findPhoto } from '@saathi/queries/photos'
+import { listReportsBy } from '@saathi/queries/reports'
+import { listVerifications } from '@saathi/queries/verifications'
+import { listWards } from '@saathi/queries/wards'
+import type { Viewer } from '../auth/authenticate'
+import { presentConnections } from '../connections/present'
+import type { Services } from '../context'
+import { toPerson } from '../people/present'
+import { reloadUser } from '../profiles/load-user'
+import { toWard } from '../wards/present'
+
+const ONE_PAGE_OF_ALL: PageQuery = { limit: 1_000_000 }
+
+function withInstant<Row extends { createdAt: Date }>(
+  row: Row,
+): Omit<Row, 'createdAt'> & { createdAt: string } {
+  return { ...row, createdAt: row.createdAt.toISOString() }
+}
+
+async function exportPhoto(db: Db, userId: string): Promise<DataExport['photo']> {
+  const photoId = (await findPerson(db, userId, userId))?.profile.photoId
+  const file = photoId ? await findPhoto(db, photoId, 'large') : undefined
+  return file ? `data:image/webp;base64,${file.toString('base64')}` : null
+}
+
+async function exportConnections(db: Db, userId: string): Promise<DataExport['connections']> {
+  const { items } = await listConnections(db, userId, ONE_PAGE_OF_ALL)
+  const connections = await presentConnections(db, userId, items)
+  return connections.map((connection) => ({ ...connection, name: connection.person.displayName }))
+}
+
+async function exportBlocks(db: Db, userId: string): Promise<DataExport['blocks']> {
+  const { items } = await listBlocks(db, userId, ONE_PAGE_OF_ALL)
+  const people = await loadPeople(
+    db,
+    userId,
+    items.map((block) => block.profileId),
+  )
+  return items.flatMap((block) => {
+    const person = people.get(block.profileId)
+    return person ? { ...withInstant(block), name: toPerson(person).displayName } : []
+  })
+}
+
+/** The route's schema keeps only the fields that it names. */
+export async function exportData(services: Services, viewer: Viewer): Promise<DataExport> {
+  const { db } = services
+  const { id } = viewer
+  return {
+    exportedAt: new Date().toISOString(),
+    user: await reloadUser(services, id),
+    photo: await exportPhoto(db, id),
+    wards: (await listWards(db, id)).map((ward) => toWard(ward, viewer)),
+    connections: await exportConnections(db, id),
+    blocks: await exportBlocks(db, id),
+    reports: await listReportsBy(db, id),
+    groups: (await listGroups(db, id)).map(withInstant),
+    verifications: (await listVerifications(db, id)).map((call) => ({
+      startedAt: call.startedAt?.toISOString() ?? null,
+      confirmedTheOther: call.callerId === id ? call.callerConfirmed : call.calleeConfirmed,
+    })),
+    messages: (await listMessagesBy(db, id)).map(withInstant),
+  }
+}

@@ -1,0 +1,53 @@
+import multipart from '@fastify/multipart'
+import { getPhotoRoute, putPhotoRoute, removePhotoRoute } from '@saathi/core/photos/routes'
+import { findPhoto, removePhoto, replacePhoto } from '@saathi/queries/photos'
+import { updateProfile } from '@saathi/queries/users'
+import { resetVerification } from '@saathi/queries/verifications'
+import type { Context } from '../context'
+import { reloadUser } from '../profiles/load-user'
+import { announceChange, changeSelf, requireOwnId } from '../profiles/own'
+import { Refusal } from '../refusal'
+import { encodePhoto } from './encode'
+import { readUpload, UPLOAD_LIMITS } from './upload'
+
+const UPLOAD_RATE = { max: 20, timeWindow: 60_000 }
+/** An address never gets another picture. Shared caches are kept out, so that removal holds. */
+const CACHE_CONTROL = `private, max-age=${30 * 24 * 60 * 60}, immutable`
+
+export function registerPhotos(context: Context): void {
+  const { serve, db, app } = context
+  app.register(multipart, { limits: UPLOAD_LIMITS })
+
+  serve(
+    putPhotoRoute,
+    async ({ params, viewer, request }) => {
+      requireOwnId(params, viewer)
+      const { photo, description } = await readUpload(request)
+      const files = await encodePhoto(photo)
+      await changeSelf(db, viewer, async (tx) => {
+        if (await replacePhoto(tx, viewer.id, files)) await resetVerification(tx, viewer.id)
+        await updateProfile(tx, viewer.id, { photoDescription: description })
+      })
+      await announceChange(context, viewer.id)
+      return reloadUser(context, viewer.id)
+    },
+    { rateLimit: UPLOAD_RATE },
+  )
+
+  serve(removePhotoRoute, async ({ params, viewer }) => {
+    requireOwnId(params, viewer)
+    await changeSelf(db, viewer, async (tx, { profile }) => {
+      if (!profile.photoId) return
+      await removePhoto(tx, viewer.id)
+      await resetVerification(tx, viewer.id)
+    })
+    await announceChange(context, viewer.id)
+    return reloadUser(context, viewer.id)
+  })
+
+  serve(getPhotoRoute, async ({ params, reply }) => {
+    const file = await findPhoto(db, params.id, params.size)
+    if (!file) throw new Refusal('not_found')
+    return reply.type('image/webp').header('cache-control', CACHE_CONTROL).send(file)
+  })
+}

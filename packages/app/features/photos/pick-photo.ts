@@ -1,0 +1,62 @@
+import {
+  MAX_PHOTO_BYTES,
+  MAX_PHOTO_PIXELS,
+  PHOTO_SIDE,
+  type PhotoProblem,
+} from '@saathi/core/photos/limits'
+import { ImageManipulator } from 'expo-image-manipulator'
+import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker'
+import { keepAsJpeg } from './photo-file'
+
+const JPEG_QUALITY = 0.85
+const HEIC_TYPE = /^image\/hei[cf]/
+
+type Picked = { uri: string } | { problem: PhotoProblem }
+
+/** The middle square, no larger than is ever shown. Drawing it anew drops the file's GPS tags. */
+async function shrink(uri: string): Promise<string> {
+  // The picker's own width and height can be those from before the picture is turned upright.
+  const context = ImageManipulator.manipulate(uri)
+  const { width, height } = await context.renderAsync()
+  const side = Math.min(width, height)
+  const sideToSend = Math.min(side, PHOTO_SIDE.large)
+  const square = await context
+    .crop({
+      originX: Math.floor((width - side) / 2),
+      originY: Math.floor((height - side) / 2),
+      width: side,
+      height: side,
+    })
+    .resize({ width: sideToSend, height: sideToSend })
+    .renderAsync()
+  return keepAsJpeg(square, JPEG_QUALITY)
+}
+
+async function prepare({
+  uri,
+  width,
+  height,
+  fileSize,
+  mimeType,
+}: ImagePickerAsset): Promise<Picked> {
+  if ((fileSize ?? 0) > MAX_PHOTO_BYTES) return { problem: 'photo_too_large' }
+  if (width * height > MAX_PHOTO_PIXELS) return { problem: 'too_many_pixels' }
+  try {
+    return { uri: await shrink(uri) }
+  } catch {
+    // Most browsers and older Androids cannot read HEIC. The server can.
+    return HEIC_TYPE.test(mimeType ?? '') ? { uri } : { problem: 'not_a_picture' }
+  }
+}
+
+/** Opens the system's picker, with no crop step: that needs dragging. Undefined when cancelled. */
+export async function pickPhoto(onChosen: () => void): Promise<Picked | undefined> {
+  try {
+    const [asset] = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets ?? []
+    if (!asset) return undefined
+    onChosen()
+    return await prepare(asset)
+  } catch {
+    return { problem: 'not_a_picture' }
+  }
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod'
+import { instantSchema } from '../api/schemas'
+import { connectionSchema } from '../connections/schemas'
+import { userSchema } from '../profiles/schemas'
+import { filedReportSchema } from '../reports/schemas'
+import { wardSchema } from '../wards/schemas'
+
+const named = { id: z.string(), name: z.string(), createdAt: instantSchema }
+
+/** What a person gave or did. Of others it holds only names, and never what they wrote. */
+export const dataExportSchema = z.object({
+  exportedAt: instantSchema,
+  user: userSchema,
+  /** The picture itself, as a data address. */
+  photo: z.string().nullable(),
+  wards: z.array(wardSchema),
+  connections: z.array(
+    connectionSchema.pick({ state: true, direction: true, channelId: true }).extend(named),
+  ),
+  blocks: z.array(z.object(named)),
+  reports: z.array(filedReportSchema),
+  groups: z.array(z.object({ ...named, description: z.string(), channelId: z.string() })),
+  verifications: z.array(
+    z.object({ startedAt: instantSchema.nullable(), confirmedTheOther: z.boolean() }),
+  ),
+  messages: z.array(
+    z.object({
+      channelId: z.string(),
+      actingForWardId: z.string().nullable(),
+      text: z.string(),
+      createdAt: instantSchema,
+    }),
+  ),
+})
+export type DataExport = z.infer<typeof dataExportSchema>

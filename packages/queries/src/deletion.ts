@@ -1,0 +1,66 @@
+import { accounts } from '@saathi/db/schema/accounts'
+import { blocks } from '@saathi/db/schema/blocks'
+import { messages } from '@saathi/db/schema/messages'
+import { signInCodes } from '@saathi/db/schema/sessions'
+import { and, eq, isNotNull, lte } from 'drizzle-orm'
+import { updateAccount } from './accounts'
+import { eraseCalls } from './calls'
+import { endConnectionsOfProfile } from './connections'
+import type { Db } from './db'
+import { leaveAllGroups } from './groups'
+import { deletePasskeys } from './passkeys'
+import { removePhoto } from './photos'
+import { eraseReportDetails } from './reports'
+import { deleteSessionsOf } from './sessions'
+import { eraseProfiles, updateUser } from './users'
+import { listEveryWard } from './wards'
+
+type Erasable = { id: string; email: string | null }
+
+/** Accounts deleted by that time and not yet erased; with an id, only that one. */
+export function listErasable(db: Db, deletedBy: Date, id?: string): Promise<Erasable[]> {
+  const isDue = and(lte(accounts.deletedAt, deletedBy), isNotNull(accounts.email))
+  return db
+    .select({ id: accounts.id, email: accounts.email })
+    .from(accounts)
+    .where(id ? and(isDue, eq(accounts.id, id)) : isDue)
+}
+
+/** Leaves rows that say nothing of the person, for other people's chats to point at. */
+export async function eraseAccount(tx: Db, { id, email }: Erasable): Promise<void> {
+  const profileIds = [id, ...(await listEveryWard(tx, id)).map((ward) => ward.id)]
+  for (const profileId of profileIds) await endConnectionsOfProfile(tx, id, profileId)
+  await leaveAllGroups(tx, id)
+  await eraseCalls(tx, id)
+  await eraseReportDetails(tx, id)
+  await tx.delete(blocks).where(eq(blocks.blockerId, id))
+  await removePhoto(tx, id)
+  await eraseProfiles(tx, profileIds)
+  await updateUser(tx, id, {
+    role: 'member',
+    placeId: '',
+    latCell: 0,
+    lngCell: 0,
+    positionSource: 'city',
+    placeChanges: [],
+    verified: false,
+  })
+  await deleteSessionsOf(tx, id)
+  await deletePasskeys(tx, id)
+  if (email) await tx.delete(signInCodes).where(eq(signInCodes.email, email))
+  await updateAccount(tx, id, { email: null, language: 'en' })
+}
+
+type WrittenMessage = Pick<
+  typeof messages.$inferSelect,
+  'channelId' | 'actingForWardId' | 'text' | 'createdAt'
+>
+
+export function listMessagesBy(db: Db, senderId: string): Promise<WrittenMessage[]> {
+  const { channelId, actingForWardId, text, createdAt } = messages
+  return db
+    .select({ channelId, actingForWardId, text, createdAt })
+    .from(messages)
+    .where(and(eq(messages.senderId, senderId), eq(messages.kind, 'text')))
+    .orderBy(channelId, messages.seq)
+}
