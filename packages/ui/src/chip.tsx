@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
-    paddingVertical: space.xxs,
+    paddingVertical: space.xs,
   },
 })

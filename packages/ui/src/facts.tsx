@@ -11,6 +11,7 @@ export function Facts({
 }: {
   facts: readonly (Fact | false | null | undefined)[]
 }): ReactNode {
+  if (!facts.some(Boolean)) return null
   return (
     <Wrap columnGap='md' rowGap={2}>
       {facts.map(

@@ -1,4 +1,11 @@
-import { type ReactNode, type Ref, useImperativeHandle, useLayoutEffect, useRef } from 'react'
+import {
+  type KeyboardEvent,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react'
 import { Platform, TextInput, type TextInputProps } from 'react-native'
 import { useUi } from './context'
 import { hasDevanagari } from './language'
@@ -15,6 +22,8 @@ export type InputProps = Omit<TextInputProps, 'style' | 'aria-label' | 'accessib
   minLines?: number
   maxLines?: number
   isPill?: boolean
+  /** Enter on a keyboard of its own, in a multiline box. Shift and Enter starts a new line. */
+  onEnter?: () => void
   ref?: Ref<TextInput>
 }
 
@@ -28,6 +37,7 @@ export function Input({
   minLines = 1,
   maxLines = 10,
   isPill = false,
+  onEnter,
   ref,
   ...props
 }: InputProps): ReactNode {
@@ -44,6 +54,14 @@ export function Input({
     box.style.height = `${box.scrollHeight + box.offsetHeight - box.clientHeight}px`
   }, [props.value, textScale])
 
+  function onKeyPress(event: KeyboardEvent<HTMLTextAreaElement>): void {
+    // While a Hindi word is being composed, Enter picks the spelling.
+    if (!onEnter || event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return
+    if (matchMedia('(pointer: coarse)').matches) return
+    event.preventDefault()
+    onEnter()
+  }
+
   const heightOf = (lines: number): number => lines * LINE_HEIGHT * textScale + FRAME_HEIGHT
 
   return (
@@ -54,7 +72,7 @@ export function Input({
       cursorColor={colors.accent}
       keyboardAppearance={theme}
       {...useSpokenLanguage(label)}
-      {...webProps({ 'aria-invalid': isInvalid, dataSet: { ring: 'inside' } })}
+      {...webProps({ onKeyPress, 'aria-invalid': isInvalid, dataSet: { ring: 'inside' } })}
       {...props}
       style={{
         ...inputFont(language === 'hi' || hasDevanagari(props.value ?? '')),
