@@ -1,6 +1,7 @@
 import { registerAuth } from './auth/routes'
 import { registerBlocks } from './blocks/routes'
 import { registerCalls } from './calls/routes'
+import { registerChat } from './chat/routes'
 import { registerConnections } from './connections/routes'
 import type { Context } from './context'
 import { registerDeletion } from './deletion/routes'
@@ -20,6 +21,7 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerPasskeys,
   registerProfiles,
   registerSearch,
+  registerChat,
   registerConnections,
   registerBlocks,
   registerReports,

@@ -85,6 +85,14 @@ export function mayWrite(userId: IdSource, channelId: IdSource): SQL<boolean> {
   )
 }
 
+/** The members who get what this user does in that channel, the user included, as an array. */
+export function audienceOf(userId: IdSource, channelId: IdSource): SQL<string[]> {
+  return sql<string[]>`array(
+    select hearer.user_id from channel_members hearer
+    where hearer.channel_id = ${channelId}
+      and not ${isBlockedEitherWay(userId, sql`hearer.user_id`)})`
+}
+
 /** Asks one of the conditions above on its own. */
 export async function holds(db: Db, question: SQL<boolean>): Promise<boolean> {
   return (await db.execute(sql`select 1 where ${question}`)).rows.length > 0

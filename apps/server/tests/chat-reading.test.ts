@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto'
+import { loadChannels } from '@saathi/api/chat/present'
+import { describe, expect, test, vi } from 'vitest'
+import { chatter, historyOf, refusalOf, textsOf, twoBuddies } from './support/chat'
+import { ok } from './support/client'
+import { befriend, MODERATOR_EMAIL } from './support/people'
+import { block, caughtUp, formGroup, itemsOf, suspend } from './support/safety'
+import { useServer } from './support/server'
+
+const server = useServer()
+
+async function groupOfThree() {
+  const [{ asha, ravi, channelId: directId }, meera] = await Promise.all([
+    twoBuddies(server),
+    chatter(server, { displayName: 'Meera' }),
+  ])
+  await Promise.all([befriend(meera, asha), befriend(meera, ravi)])
+  const group = await formGroup(meera, asha, ravi)
+  return { asha, ravi, meera, directId, group, channelId: group.channelId }
+}
+
+describe('reading', () => {
+  test('pages run backwards from the newest, or forwards, each oldest first', async () => {
+    const { asha, ravi, channelId } = await twoBuddies(server)
+    await Promise.all([...'1234567'].map((text) => asha.say(channelId, text)))
+    const page = async (query: string) => {
+      const { items, nextCursor } = await ok(ravi.get(`/channels/${channelId}/messages?${query}`))
+      return [textsOf(items).join(''), nextCursor]
+    }
+    expect(await page('')).toEqual(['1234567', null])
+    expect(await page('limit=3')).toEqual(['567', '5'])
+    expect(await page('limit=3&before=5')).toEqual(['234', '2'])
+    expect(await page('limit=3&before=4')).toEqual(['123', null])
+    expect(await page('limit=3&after=0')).toEqual(['123', '3'])
+    expect(await page('after=2&before=5')).toEqual(['34', null])
+    expect(await page('after=7')).toEqual(['', null])
+    for (const query of ['limit=201', 'limit=0', 'after=-1', 'before=x', 'after=99999999999']) {
+      expect((await ravi.get(`/channels/${channelId}/messages?${query}`)).status).toBe(400)
+    }
+  })
+
+  test("a stranger's chat looks like one that does not exist", async () => {
+    const [{ asha, channelId }, stranger] = await Promise.all([twoBuddies(server), chatter(server)])
+    await asha.say(channelId, 'private')
+    for (const id of [channelId, randomUUID()]) {
+      expect((await stranger.get(`/channels/${id}`)).status).toBe(404)
+      expect((await stranger.get(`/channels/${id}/messages`)).status).toBe(404)
+    }
+    stranger.socket.emit('channel:typing', { channelId })
+    stranger.socket.emit('channel:read', { channelId, seq: 1 })
+    expect(await itemsOf(stranger, '/channels')).toEqual([])
+    await caughtUp(asha)
+    expect([...asha.received('channel:typing'), ...asha.received('channel:read')]).toEqual([])
+  })
+
+  test('a read mark reaches all devices, and never moves back or past the end', async () => {
+    const { asha, ravi, channelId } = await twoBuddies(server)
+    const tablet = await ravi.connect()
+    await Promise.all([...'123'].map((text) => asha.say(channelId, text)))
+    expect(await itemsOf(asha, '/channels')).toMatchObject([{ unreadCount: 0 }])
+
+    ravi.socket.emit('channel:read', { channelId, seq: 2 })
+    for (const device of [asha, tablet]) {
+      expect(await device.next('channel:read')).toEqual({ channelId, seq: 2, userId: ravi.id })
+    }
+    ravi.socket.emit('channel:read', { channelId, seq: 1 })
+    await ravi.say(channelId, '4')
+    expect(await itemsOf(ravi, '/channels')).toMatchObject([{ unreadCount: 1, readSeq: 2 }])
+    expect(await itemsOf(asha, '/channels')).toMatchObject([{ buddy: { readSeq: 2 } }])
+
+    ravi.socket.emit('channel:read', { channelId, seq: 999 })
+    expect(await asha.next('channel:read')).toMatchObject({ seq: 4 })
+    await asha.say(channelId, '5')
+    expect(await itemsOf(ravi, '/channels')).toMatchObject([{ unreadCount: 1 }])
+  })
+
+  test('chats are listed latest first, in two queries however many there are', async () => {
+    const { asha, ravi, meera, directId, channelId } = await groupOfThree()
+    await meera.say(channelId, 'in the group')
+    await itemsOf(asha, '/channels')
+    await ravi.say(directId, 'direct')
+
+    const queries = vi.spyOn(server.db._.session, 'prepareQuery')
+    const listed = await loadChannels(server.db, asha.id)
+    expect(queries).toHaveBeenCalledTimes(2)
+    queries.mockRestore()
+    expect(listed).toMatchObject([
+      {
+        id: directId,
+        frozen: false,
+        unreadCount: 1,
+        lastMessage: { text: 'direct' },
+        buddy: { displayName: 'Ravi', sharedInterests: ['music'] },
+        group: null,
+      },
+      { id: channelId, buddy: null, group: { name: 'Test Group' }, lastSender: { id: meera.id } },
+      { unreadCount: 0, lastMessage: null },
+    ])
+  })
+})
+
+describe('closed chats', () => {
+  type Pair = Awaited<ReturnType<typeof twoBuddies>>
+  const causes: Record<string, (pair: Pair) => Promise<unknown>> = {
+    'a block': ({ asha, ravi }) => block(ravi, asha),
+    'a deletion': ({ ravi }) => ok(ravi.delete('/users/me')),
+    'a suspension': async ({ ravi }) =>
+      suspend(await server.join({ email: MODERATOR_EMAIL }), ravi),
+    'an ended friendship': async ({ ravi }) => {
+      const [{ id }] = await itemsOf(ravi, '/connections')
+      return ok(ravi.patch(`/connections/${id}`, { state: 'cancelled' }))
+    },
+  }
+
+  test.each(Object.entries(causes))(
+    '%s gives no reason and keeps the history',
+    async (_, close) => {
+      const pair = await twoBuddies(server)
+      const { asha, ravi, channelId } = pair
+      await ravi.say(channelId, 'earlier')
+      await close(pair)
+
+      expect(await refusalOf(asha, channelId, 'hello?')).toBe('frozen')
+      expect(asha.received('channel:frozen')).toEqual([{ channelId }])
+      expect(await itemsOf(asha, '/channels')).toMatchObject([{ frozen: true }])
+      expect(textsOf(await historyOf(asha, channelId))).toEqual(['earlier'])
+    },
+  )
+
+  test('becoming buddies again reopens the same chat', async () => {
+    const { asha, ravi, channelId } = await twoBuddies(server)
+    await asha.say(channelId, 'one')
+    await block(asha, ravi)
+    await ok(asha.delete(`/blocks/${ravi.id}`))
+    expect(await refusalOf(ravi, channelId, 'too soon')).toBe('frozen')
+    await befriend(asha, ravi)
+    expect(await ravi.say(channelId, 'two')).toMatchObject({ seq: 2 })
+  })
+})
+
+describe('groups', () => {
+  test('members read from when they joined until they leave', async () => {
+    const { asha, ravi } = await twoBuddies(server)
+    const { id, channelId } = await formGroup(asha)
+    await asha.say(channelId, 'before')
+    await ok(asha.post(`/groups/${id}/invitations`, { userId: ravi.id }))
+    expect(await refusalOf(ravi, channelId, 'only invited')).toBe('not_found')
+    await ok(ravi.post(`/groups/${id}/members`))
+    expect(await ok(ravi.get(`/channels/${channelId}`))).toMatchObject({
+      lastMessage: null,
+      unreadCount: 0,
+    })
+    await asha.say(channelId, 'during')
+    expect(textsOf(await historyOf(ravi, channelId))).toEqual(['during'])
+
+    await ok(ravi.delete(`/groups/${id}/members/${ravi.id}`))
+    await asha.say(channelId, 'after')
+    expect(await refusalOf(ravi, channelId, 'gone')).toBe('not_found')
+    expect(textsOf(ravi.received('message:new'))).toEqual(['during'])
+  })
+
+  test('a blocked pair get none of each other’s messages, previews, counts or typing', async () => {
+    const { asha, ravi, meera, directId, channelId } = await groupOfThree()
+    await meera.say(channelId, 'welcome')
+    await block(asha, ravi)
+    expect(await refusalOf(ravi, directId, 'queued earlier')).toBe('frozen')
+    for (const writer of [asha, ravi]) {
+      writer.socket.emit('channel:typing', { channelId })
+      expect(await meera.next('channel:typing')).toEqual({ channelId, userId: writer.id })
+    }
+    await asha.say(channelId, 'Asha')
+    await ravi.say(channelId, 'Ravi')
+
+    expect(textsOf(await historyOf(meera, channelId))).toEqual(['welcome', 'Asha', 'Ravi'])
+    for (const reader of [asha, ravi]) {
+      const own = reader.user.displayName
+      await caughtUp(reader)
+      expect(textsOf(reader.received('message:new'))).toEqual(['welcome', own])
+      expect(reader.received('channel:typing')).toEqual([])
+      expect(textsOf(await historyOf(reader, channelId))).toEqual(['welcome', own])
+      expect(await ok(reader.get(`/channels/${channelId}`))).toMatchObject({
+        unreadCount: 1,
+        lastMessage: { text: own },
+      })
+    }
+  })
+
+  test('a deleted account is "Deleted user" in chats, previews and histories', async () => {
+    const { asha, ravi, directId, channelId } = await groupOfThree()
+    await ravi.say(directId, 'direct')
+    await ravi.say(channelId, 'in the group')
+    await ok(ravi.delete('/users/me'))
+
+    const deleted = { displayName: 'Deleted user', deleted: true, photoUrl: null }
+    expect(await ok(asha.get(`/channels/${directId}`))).toMatchObject({ buddy: deleted })
+    expect(await ok(asha.get(`/channels/${channelId}`))).toMatchObject({ lastSender: deleted })
+    for (const id of [directId, channelId]) {
+      expect(await ok(asha.get(`/channels/${id}/messages`))).toMatchObject({ senders: [deleted] })
+    }
+    expect(JSON.stringify(await itemsOf(asha, '/channels'))).not.toContain('Ravi')
+  })
+})

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto'
+import type { RefusalCode } from '@saathi/core/chat/events'
+import { SEND_LIMIT } from '@saathi/core/chat/schemas'
+import { createMessageStore, type NewMessage } from '@saathi/queries/message-store'
+import { RateLimiterMemory } from 'rate-limiter-flexible'
+import { z } from 'zod'
+import type { Context } from '../context'
+import { Refusal } from '../refusal'
+import { type CommitResult, createCommitter } from './committer'
+
+/** Whatever else is wrong with a payload, its sender needs to know which message it was. */
+const clientIdSchema = z.object({ clientId: z.string().max(100) })
+
+const REFUSAL_CODES: RefusalCode[] = ['invalid', 'rate_limited']
+
+export function limitPerUser(
+  points: number,
+  duration: number,
+): (userId: string) => Promise<unknown> {
+  const limiter = new RateLimiterMemory({ points, duration })
+  return (userId) =>
+    limiter.consume(userId).catch(() => Promise.reject(new Refusal('rate_limited')))
+}
+
+export function registerSending({ db, log, hub, on, events }: Context): void {
+  const commit = createCommitter(createMessageStore(db), log)
+  const spend = limitPerUser(SEND_LIMIT.messages, SEND_LIMIT.seconds)
+
+  async function post(message: NewMessage): Promise<CommitResult> {
+    const result = await commit(message)
+    if (result.outcome !== 'stored') return result
+    const { id, channelId, senderId, clientId, kind, text } = message
+    const { seq, actingForWardId, createdAt, audience } = result
+    const stored = {
+      id,
+      channelId,
+      seq,
+      senderId,
+      actingForWardId,
+      clientId,
+      kind,
+      text,
+      createdAt,
+    }
+    hub.send(audience, 'message:new', stored)
+    return result
+  }
+
+  on(
+    'message:send',
+    async (sent, socket) => {
+      const { clientId } = sent
+      const senderId = socket.data.userId
+      await spend(senderId)
+      const result = await post({ ...sent, id: randomUUID(), senderId, kind: 'text' })
+      switch (result.outcome) {
+        case 'stored':
+        case 'repeated':
+          return void socket.emit('message:ack', { clientId, id: result.id, seq: result.seq })
+        case 'frozen':
+        case 'not_found':
+          return void socket.emit('message:refused', { clientId, code: result.outcome })
+        default:
+          socket.emit('message:deferred', { clientId })
+      }
+    },
+    (refusal, payload, socket) => {
+      const clientId = clientIdSchema.safeParse(payload).data?.clientId ?? null
+      const code = REFUSAL_CODES.find((each) => each === refusal.code)
+      if (code) socket.emit('message:refused', { clientId, code })
+      else if (clientId) socket.emit('message:deferred', { clientId })
+    },
+  )
+
+  events.on('call:missed', async ({ channelId, callerId, callId }) => {
+    const ids = { id: randomUUID(), channelId, senderId: callerId, clientId: callId }
+    await post({ ...ids, kind: 'missed_call', text: '' })
+  })
+}

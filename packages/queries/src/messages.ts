@@ -1,0 +1,53 @@
+import { channelMembers, channels } from '@saathi/db/schema/channels'
+import { messages } from '@saathi/db/schema/messages'
+import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm'
+import { isBlockedEitherWay } from './access'
+import type { Db } from './db'
+
+export type MessageRow = typeof messages.$inferSelect
+
+export type MessageRange = { after?: number; before?: number; limit: number }
+
+/**
+ * Which of `messages` the surrounding query's member of a channel may read: those from when they
+ * joined. A block hides a group's messages, and leaves the history of a direct chat.
+ */
+export const isReadable: SQL = sql`(
+  ${messages.channelId} = ${channelMembers.channelId}
+  and ${messages.seq} > ${channelMembers.joinedSeq}
+  and (${channels.kind} = 'direct'
+    or not ${isBlockedEitherWay(channelMembers.userId, messages.senderId)}))`
+
+/**
+ * Up to `limit` messages, from `after` onwards or else from the newest backwards, in that order.
+ * Undefined for someone who is not in the channel.
+ */
+export async function listMessages(
+  db: Db,
+  userId: string,
+  channelId: string,
+  { after, before, limit }: MessageRange,
+): Promise<MessageRow[] | undefined> {
+  const direction = after === undefined ? desc : asc
+  const page = db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        isReadable,
+        after === undefined ? undefined : gt(messages.seq, after),
+        before === undefined ? undefined : lt(messages.seq, before),
+      ),
+    )
+    .orderBy(direction(messages.seq))
+    .limit(limit)
+    .as('page')
+  const rows = await db
+    .select()
+    .from(channelMembers)
+    .innerJoin(channels, eq(channels.id, channelMembers.channelId))
+    .leftJoinLateral(page, sql`true`)
+    .where(and(eq(channelMembers.channelId, channelId), eq(channelMembers.userId, userId)))
+    .orderBy(direction(page.seq))
+  return rows.length === 0 ? undefined : rows.flatMap((row) => row.page ?? [])
+}
