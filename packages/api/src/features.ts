@@ -10,8 +10,10 @@ import { registerHealth } from './health/routes'
 import { registerModeration } from './moderation/routes'
 import { registerPasskeys } from './passkeys/routes'
 import { registerPhotos } from './photos/routes'
-import { registerProfiles } from './profiles/routes'
-import { registerReports } from './reports/routes'
+import { registerPlaces } from './places/routes'
+import { registerProfiles, registerProfiles } from './profiles/routes'
+import { registerReports, registerReports } from './reports/routes'
+import { registerResources } from './resources/routes'
 import { registerSearch } from './search/routes'
 import { registerWards } from './wards/routes'
 
@@ -19,9 +21,11 @@ export const FEATURES: ((context: Context) => void)[] = [
   registerHealth,
   registerAuth,
   registerPasskeys,
+  registerPlaces,
   registerProfiles,
   registerSearch,
   registerChat,
+  registerResources,
   registerConnections,
   registerBlocks,
   registerReports,

@@ -5,6 +5,7 @@ import { readDataFile } from '@saathi/db/files'
 
 export type PlaceRow = Place & {
   country: Country
+  stateCode: string
   centre: Cell
   population: number
   aliases: string[]
@@ -28,6 +29,7 @@ function readPlaces(): Map<string, PlaceRow> {
       country: row.country as Country,
       name: row.name,
       nameHi: row.name_hi || null,
+      stateCode: state.code,
       state: state.name,
       stateHi: state.name_hi,
       aliases: row.aliases ? row.aliases.split('|') : [],

@@ -14,19 +14,25 @@ const SAME_SOUND = new Map([
   ['ळ', 'ल'],
 ])
 
+function foldLetters(text: string): string {
+  return foldSpelling(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\u093c\u094d]/g, '')
+    .replace(/\u0902(?=[प-म])/g, 'म')
+    .replace(/\u0902(?=[क-ह])/g, 'न')
+    .replace(/\u0902/g, '')
+    .replace(/[\u0900-\u097f]/g, (letter) => SAME_SOUND.get(letter) ?? letter)
+}
+
 /**
  * Text as it is compared when someone searches: lower case, one space between words, and without
  * what people type differently. That is accents, apostrophes, nuktas, long and short vowels, and
  * the ways to write a nasal (मुंबई, मुम्बई).
  */
 export function searchKey(text: string): string {
-  return foldSpelling(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\u093c\u094d]|['‘’ʻʼ`]/gu, '')
-    .replace(/\u0902(?=[प-म])/g, 'म')
-    .replace(/\u0902(?=[क-ह])/g, 'न')
-    .replace(/\u0902/g, '')
-    .replace(/[\u0900-\u097f]/g, (letter) => SAME_SOUND.get(letter) ?? letter)
+  const letters = /^[ -~]*$/.test(text) ? text.toLowerCase() : foldLetters(text)
+  return letters
+    .replace(/['‘’ʻʼ`]/g, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .trim()
 }
@@ -34,21 +40,29 @@ export function searchKey(text: string): string {
 /** Below this, one wrong letter would match nearly anything. */
 const SHORTEST_WITH_SLIP = 4
 
+/** Whether the rest of `typed` goes on in `text`, from these two places. */
+function resumes(text: string, inText: number, typed: string, inTyped: number): boolean {
+  if (text.length - inText < typed.length - inTyped) return false
+  for (let step = 0; inTyped + step < typed.length; step++) {
+    if (text.charCodeAt(inText + step) !== typed.charCodeAt(inTyped + step)) return false
+  }
+  return true
+}
+
 /**
  * How many letters of `text` are left after `typed`, when `text` starts with it but for one wrong,
  * missing, extra or swapped letter. Undefined when it does not. Both are search keys.
  */
 export function restAfterSlip(text: string, typed: string): number | undefined {
-  if (typed.length < SHORTEST_WITH_SLIP) return undefined
-  let at = 0
-  while (at < typed.length && text[at] === typed[at]) at++
   const rest = text.length - typed.length
+  if (typed.length < SHORTEST_WITH_SLIP || rest < -1) return undefined
+  let at = 0
+  while (at < typed.length && text.charCodeAt(at) === typed.charCodeAt(at)) at++
   if (at === typed.length) return rest
 
-  const resumes = (inText: number, inTyped: number): boolean =>
-    inText <= text.length && text.startsWith(typed.slice(inTyped), inText)
+  if (resumes(text, at + 1, typed, at)) return rest - 1
+  if (resumes(text, at + 1, typed, at + 1)) return rest
   const isSwap = text[at] === typed[at + 1] && text[at + 1] === typed[at]
-  if (resumes(at + 1, at)) return rest - 1
-  if (resumes(at + 1, at + 1) || (isSwap && resumes(at + 2, at + 2))) return rest
-  return resumes(at, at + 1) ? rest + 1 : undefined
+  if (isSwap && resumes(text, at + 2, typed, at + 2)) return rest
+  return resumes(text, at, typed, at + 1) ? rest + 1 : undefined
 }
