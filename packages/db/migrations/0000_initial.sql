@@ -198,6 +198,17 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_once_per_client_id" UNIQUE("reporter_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "resources" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"country" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"description_hi" text NOT NULL,
+	"url" text NOT NULL,
+	"languages" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "server_keys" (
 	"name" text PRIMARY KEY NOT NULL,
 	"key" "bytea" NOT NULL
