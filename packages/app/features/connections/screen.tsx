@@ -1,8 +1,106 @@
-import type { ReactNode } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import type { Connection } from '@saathi/core/connections/schemas'
+import { Banner } from '@saathi/ui/banner'
+import { Button } from '@saathi/ui/button'
+import { EmptyState } from '@saathi/ui/empty-state'
+import { Heading } from '@saathi/ui/heading'
+import { List } from '@saathi/ui/list'
+import { YStack } from '@saathi/ui/stacks'
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { QueryFallback, RetryBanner } from '../../components/query-state'
+import { usePersonWords } from '../../components/use-person-words'
+import { useAppNavigation } from '../../navigation/hooks'
+import { errorMessage } from '../../utils/errors'
+import { ConnectionRow } from './connection-row'
+import { MessageButton } from './message-button'
+import type { Answered } from './use-connection-writes'
+import { useConnections } from './use-connections'
+import { type Kind, kindOf, outcomeSentence } from './words'
+
+const SECTIONS: Kind[] = ['incoming', 'outgoing', 'buddies']
+
+/** A section's first row carries its heading. */
+type Entry = { connection: Connection; heading?: { kind: Kind; count: number } }
+
+function toEntries(connections: Connection[]): Entry[] {
+  return SECTIONS.flatMap((kind) =>
+    connections
+      .filter((connection) => kindOf(connection) === kind)
+      .map((connection, index, { length }) => ({
+        connection,
+        heading: index === 0 ? { kind, count: length } : undefined,
+      })),
+  )
+}
+
+function Outcome({ outcome }: { outcome: Answered | Error }): ReactNode {
+  const words = usePersonWords()
+  if (outcome instanceof Error) return <Banner tone='danger' message={errorMessage(outcome)} />
+  const { before, answer, after } = outcome
+  const name = words.name(before.person)
+  const channelId = answer === 'accepted' && after !== 'queued' && after.channelId
+  return (
+    <Banner tone={after === 'queued' ? 'info' : 'success'} message={outcomeSentence(outcome, name)}>
+      {channelId ? <MessageButton isCompact channelId={channelId} name={name} /> : null}
+    </Banner>
+  )
+}
 
 export function ConnectionsScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('navigation.Requests')} />
+  const navigation = useAppNavigation()
+  const query = useConnections()
+  const [outcome, setOutcome] = useState<Answered | Error>()
+  // An answer takes its button away, so the focus goes back to the top, where the requests are.
+  const [answers, setAnswers] = useState(0)
+  if (!useIsFocused() && outcome) setOutcome(undefined)
+
+  const onDone = (answered: Answered): void => {
+    setOutcome(answered)
+    setAnswers((count) => count + 1)
+  }
+
+  const renderEntry = ({ connection, heading }: Entry): ReactElement => (
+    <YStack>
+      {heading && (
+        <YStack paddingHorizontal='lg' paddingTop='md' paddingBottom='xxs'>
+          <Heading>{t(`connections.section.${heading.kind}`, { total: heading.count })}</Heading>
+        </YStack>
+      )}
+      <ConnectionRow key={connection.id} {...{ connection, onDone }} onError={setOutcome} />
+    </YStack>
+  )
+
+  const empty = query.data ? (
+    <EmptyState
+      icon={UserRoundPlus}
+      title={t('connections.empty')}
+      message={t('connections.emptyHint')}
+    >
+      <Button label={t('connections.find')} onPress={() => navigation.navigate('Discover')} />
+    </EmptyState>
+  ) : (
+    <QueryFallback query={query} />
+  )
+
+  return (
+    <Page
+      title={t('navigation.Requests')}
+      body='fixed'
+      focusKey={answers}
+      banner={outcome && <Outcome key={answers} outcome={outcome} />}
+    >
+      <List
+        label={t('connections.list')}
+        items={toEntries(query.data ?? [])}
+        keyOf={({ connection }) => connection.id}
+        renderItem={renderEntry}
+        header={<RetryBanner query={query} />}
+        empty={empty}
+      />
+    </Page>
+  )
 }

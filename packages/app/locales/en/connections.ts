@@ -1,1 +1,49 @@
-export const connections = {} as const
+export const connections = {
+  list: 'Requests and buddies',
+  section: {
+    incoming: 'Received ({{total}})',
+    outgoing: 'Sent ({{total}})',
+    buddies: 'Buddies ({{total}})',
+  },
+  empty: 'No requests yet',
+  emptyHint: 'Find someone you would like to know, and send a buddy request.',
+  find: 'Find people',
+  send: 'Send buddy request',
+  sendForWard: 'Send buddy request for {{ward}}',
+  abroad: 'You can send requests only to people in your own country.',
+  message: 'Message',
+  messageName: 'Message {{name}}',
+  answer: { accepted: 'Accept', declined: 'Decline', cancelled: 'Cancel request' },
+  answerName: {
+    accepted: 'Accept the request from {{name}}',
+    declined: 'Decline the request from {{name}}',
+    cancelled: 'Cancel request to {{name}}',
+  },
+  end: 'End friendship',
+  endName: 'End friendship with {{name}}',
+  askEnd: 'End the friendship with {{name}}?',
+  endEffect: 'The chat closes for both of you. You can still read the old messages.',
+  status: {
+    incoming: '{{name}} wants to be your buddy.',
+    outgoing: 'Request sent. You can chat when {{name}} accepts.',
+    buddies: 'You and {{name}} are buddies.',
+  },
+  wardStatus: {
+    incoming: '{{name}} wants to be buddies with {{ward}}.',
+    outgoing: 'Request sent for {{ward}}. You can chat when {{name}} accepts.',
+    buddies: '{{ward}} and {{name}} are buddies.',
+  },
+  forWard: {
+    incoming: 'Request for {{ward}}',
+    outgoing: 'Sent for {{ward}}',
+    buddies: 'Buddy of {{ward}}',
+  },
+  done: {
+    declined: 'You declined the request from {{name}}.',
+    cancelled: 'You cancelled the request to {{name}}.',
+    ended: 'The friendship with {{name}} has ended.',
+  },
+  waiting: 'Your choice is waiting to be sent',
+  queued: 'Your choice is saved. We will send it as soon as we can connect.',
+  requestQueued: 'Your request is saved. We will send it as soon as we can connect.',
+} as const

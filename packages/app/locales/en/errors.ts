@@ -33,6 +33,8 @@ export const errors = {
     too_small: 'This number is too small.',
     too_big: 'This number is too large.',
     too_many: 'You chose too many. Remove some.',
+    own_profile: 'This is your own account. Choose someone else.',
+    already_decided: 'Another moderator has already decided this report.',
     not_an_email: 'Type an email address, like name@example.com.',
     not_a_code: 'Type the 6 digits from the email.',
     contact_details: 'Remove the phone number or email address. This keeps you safe.',

@@ -1,1 +1,66 @@
-export const moderation = {} as const
+export const moderation = {
+  show: 'Show reports that are',
+  list: 'Reports',
+  state: { open: 'Open', dismissed: 'Dismissed', warned: 'Warned', suspended: 'Suspended' },
+  empty: 'No reports here',
+  emptyHint: 'New reports appear by themselves.',
+  more: 'Show more reports',
+  reportedBy: 'Reported by {{name}}, {{time}}',
+  note: 'Note: {{note}}',
+  earlier_one: '{{count}} earlier report',
+  earlier_other: '{{count}} earlier reports',
+  noEarlier: 'No earlier reports',
+  isSuspended: 'Account suspended',
+  action: { dismissed: 'Dismiss', warned: 'Warn', suspended: 'Suspend', lifted: 'Lift suspension' },
+  actionName: {
+    dismissed: 'Dismiss the report about {{name}}',
+    warned: 'Warn {{name}}',
+    suspended: 'Suspend {{name}}',
+    lifted: 'Lift suspension of {{name}}',
+  },
+  effect: {
+    warned:
+      'They get a warning that they must acknowledge. It gives the reason, but not the note or the reporter.',
+    suspended:
+      'They are signed out at once. Their profile and those of the people they care for are hidden, and their chats close. You can lift this later.',
+    lifted: 'They can sign in again. Their profile and their chats come back.',
+  },
+  done: {
+    dismissed: 'The report about {{name}} is dismissed.',
+    warned: '{{name}} has been warned.',
+    suspended: '{{name}} is suspended.',
+    lifted: '{{name}} is no longer suspended.',
+  },
+  history: {
+    dismissed: 'Dismissed by {{name}}, {{time}}',
+    warned: 'Warned by {{name}}, {{time}}',
+    suspended: 'Suspended by {{name}}, {{time}}',
+    lifted: 'Suspension lifted by {{name}}, {{time}}',
+  },
+  evidence: {
+    open: 'Evidence',
+    title: 'Evidence about {{name}}',
+    profile: 'Profile when reported',
+    erased: 'This account has been erased, and the copy of its profile with it.',
+    caregiver: 'Managed by caregiver: {{name}}',
+    photo: 'Photo when reported',
+    messages: 'Last messages',
+    noMessages: 'These two had not written to each other.',
+    fromTarget: 'Reported person, {{time}}',
+    fromReporter: 'Reporter, {{time}}',
+  },
+  warning: {
+    title: 'A warning from the moderators',
+    broke: 'A moderator found that your account broke this rule:',
+    rule: {
+      harassment: 'Be kind. Do not insult, threaten or pester anyone.',
+      spam: 'Do not advertise, or send the same message to many people.',
+      fake_profile: 'Be yourself. Your name, age and photo must be true.',
+      asking_for_money: 'Never ask anyone for money, gifts or codes.',
+      sexual_content: 'Do not share sexual messages or pictures.',
+      other: 'Treat everyone with respect, and follow the community rules.',
+    },
+    next: 'If it happens again, your account may be suspended.',
+    acknowledge: 'I understand',
+  },
+} as const

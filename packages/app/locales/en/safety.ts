@@ -1,1 +1,6 @@
-export const safety = {} as const
+export const safety = {
+  block: 'Block',
+  blockName: 'Block {{name}}',
+  report: 'Report',
+  reportName: 'Report {{name}}',
+} as const

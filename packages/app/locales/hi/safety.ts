@@ -1,3 +1,8 @@
 import type { Translation } from '../translation'
 
-export const safety: Translation<'safety'> = {}
+export const safety: Translation<'safety'> = {
+  block: 'ब्लॉक करें',
+  blockName: '{{name}} को ब्लॉक करें',
+  report: 'रिपोर्ट करें',
+  reportName: '{{name}} को रिपोर्ट करें',
+}

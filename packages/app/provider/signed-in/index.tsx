@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react'
 import { useChatEngine } from '../../features/chat/engine/use-chat-engine'
+import { WarningNotice } from '../../features/moderation/warning-notice'
 import { RefusedWriteNotice } from '../../features/outbox/refused-notice'
 import { followChanges } from './follow-changes'
 import { keepConnected } from './keep-connected'
@@ -16,6 +17,7 @@ export function SignedInProvider({ children }: { children: ReactNode }): ReactNo
     <>
       {children}
       <RefusedWriteNotice />
+      <WarningNotice />
     </>
   )
 }

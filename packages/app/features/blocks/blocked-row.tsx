@@ -1,0 +1,41 @@
+import type { Person } from '@saathi/core/people/schemas'
+import { Button } from '@saathi/ui/button'
+import { ConfirmSheet } from '@saathi/ui/confirm-sheet'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { PersonRow } from '../../components/person-row'
+import { usePersonWords } from '../../components/use-person-words'
+import { SafetyActions } from '../safety/safety-actions'
+
+type BlockedRowProps = { person: Person; onUnblock: (person: Person) => void }
+
+export function BlockedRow({ person, onUnblock }: BlockedRowProps): ReactNode {
+  const { t } = useTranslation()
+  const name = usePersonWords().name(person)
+  const [isAsking, setIsAsking] = useState(false)
+
+  const actions = (
+    <>
+      <Button
+        isCompact
+        variant='secondary'
+        label={t('blocks.unblock')}
+        spokenLabel={t('blocks.unblockName', { name })}
+        onPress={() => setIsAsking(true)}
+      />
+      <SafetyActions isCompact person={person} />
+      <ConfirmSheet
+        isOpen={isAsking}
+        title={t('blocks.askUnblock', { name })}
+        message={t('blocks.unblockEffect')}
+        confirmLabel={t('blocks.unblock')}
+        onConfirm={() => {
+          setIsAsking(false)
+          onUnblock(person)
+        }}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  )
+  return <PersonRow person={person} actions={actions} />
+}

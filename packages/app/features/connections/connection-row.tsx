@@ -1,0 +1,36 @@
+import type { Connection } from '@saathi/core/connections/schemas'
+import { Wrap } from '@saathi/ui/stacks'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { PersonRow } from '../../components/person-row'
+import { useAppNavigation } from '../../navigation/hooks'
+import { SafetyActions } from '../safety/safety-actions'
+import { AnswerButtons } from './answer-buttons'
+import { type Answered, useAnswer, type WriteEvents } from './use-connection-writes'
+import { kindOf } from './words'
+
+type ConnectionRowProps = WriteEvents<Answered> & { connection: Connection }
+
+export function ConnectionRow({ connection, ...events }: ConnectionRowProps): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const write = useAnswer(connection, events)
+  const { card, person, ward } = connection
+  const forWard = ward && t(`connections.forWard.${kindOf(connection)}`, { ward: ward.displayName })
+
+  return (
+    <PersonRow
+      person={card ?? person}
+      detail={write.isQueued ? t('connections.waiting') : (forWard ?? undefined)}
+      onPress={card ? () => navigation.navigate('Profile', { profileId: card.id }) : undefined}
+      actions={
+        <>
+          <AnswerButtons isCompact connection={connection} write={write} />
+          <Wrap columnGap={0} maxWidth='100%'>
+            <SafetyActions isCompact person={person} />
+          </Wrap>
+        </>
+      }
+    />
+  )
+}

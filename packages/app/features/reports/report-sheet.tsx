@@ -1,0 +1,76 @@
+import { EVIDENCE_MESSAGES, type ReportReason } from '@saathi/core/reports/schemas'
+import { Banner } from '@saathi/ui/banner'
+import { Button } from '@saathi/ui/button'
+import { FieldError } from '@saathi/ui/field-error'
+import { Sheet } from '@saathi/ui/sheet'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type Someone, usePersonWords } from '../../components/use-person-words'
+import { errorMessage } from '../../utils/errors'
+import { ReportFields } from './report-fields'
+import { ReportReceipt } from './report-receipt'
+import { useReportForm } from './use-report-form'
+
+type ReportSheetProps = {
+  person: Someone
+  isOpen: boolean
+  onClose: () => void
+  initialReason?: ReportReason
+  /** Runs when the sheet closes after a report, unless the person was blocked too. */
+  onReported?: () => void
+  onBlocked?: () => void
+}
+
+function ReportSteps(props: ReportSheetProps): ReactNode {
+  const { person, isOpen, onClose, initialReason, onReported, onBlocked } = props
+  const { t } = useTranslation()
+  const name = usePersonWords().name(person)
+  const { form, send } = useReportForm(person, initialReason)
+  const title = t('safety.reportName', { name })
+
+  const finish = (then?: () => void): void => {
+    form.reset()
+    send.reset()
+    onClose()
+    then?.()
+  }
+
+  if (send.isSuccess) {
+    const close = (): void => finish(onReported)
+    const done = <Button variant='secondary' label={t('common.done')} onPress={close} />
+    return (
+      <Sheet isOpen={isOpen} title={title} onClose={close} footer={done}>
+        <ReportReceipt
+          person={person}
+          isQueued={send.data.isQueued}
+          isAboutMoney={send.variables.reason === 'asking_for_money'}
+          onBlocked={() => finish(onBlocked)}
+        />
+      </Sheet>
+    )
+  }
+
+  const footer = (
+    <>
+      <FieldError message={send.error ? errorMessage(send.error) : undefined} />
+      <Button
+        label={t('reports.send')}
+        isBusy={send.isPending}
+        onPress={form.handleSubmit((values) => send.mutate(values))}
+      />
+    </>
+  )
+  return (
+    <Sheet isOpen={isOpen} title={title} onClose={onClose} footer={footer}>
+      <Banner isSilent message={t('reports.evidence', { limit: EVIDENCE_MESSAGES })} />
+      <ReportFields control={form.control} />
+    </Sheet>
+  )
+}
+
+/** The form exists from the first opening on, so that closing it by mistake keeps what was typed. */
+export function ReportSheet(props: ReportSheetProps): ReactNode {
+  const [wasOpened, setWasOpened] = useState(false)
+  if (props.isOpen && !wasOpened) setWasOpened(true)
+  return wasOpened && <ReportSteps key={props.person.id} {...props} />
+}

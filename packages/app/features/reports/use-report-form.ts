@@ -1,0 +1,27 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { reportRoute } from '@saathi/core/reports/routes'
+import { type ReportForm, type ReportReason, reportFormSchema } from '@saathi/core/reports/schemas'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import { type UseFormReturn, useForm } from 'react-hook-form'
+import type { Someone } from '../../components/use-person-words'
+import { rememberReported } from '../blocks/store'
+import { queueWrite } from '../outbox/writes'
+
+export type Reporting = {
+  form: UseFormReturn<ReportForm>
+  send: UseMutationResult<{ isQueued: boolean }, Error, ReportForm>
+}
+
+export function useReportForm(person: Someone, reason?: ReportReason): Reporting {
+  const form = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { reason, note: '' },
+  })
+  const send = useMutation({
+    mutationFn: (values: ReportForm) =>
+      queueWrite(reportRoute, { body: { ...values, targetId: person.id, clientId: randomUUID() } }),
+    onSuccess: () => rememberReported(person.userId),
+  })
+  return { form, send }
+}
