@@ -45,7 +45,7 @@ export async function accept(
   hub.sendToSocket(callerSocketId, 'call:accept', accepted)
   io.to(userRoom(calleeId))
     .except(socket.id)
-    .emit('call:ended', { callId, channelId, reason: 'answered_elsewhere', canConfirm: false })
+    .emit('call:ended', { callId, channelId, reason: 'answered_elsewhere' })
 }
 
 export async function passSignal(

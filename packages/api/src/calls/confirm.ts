@@ -5,15 +5,16 @@ import { countConfirmations } from '@saathi/queries/verifications'
 import { addHours } from 'date-fns'
 import type { Context } from '../context'
 import { Refusal } from '../refusal'
-import { isConfirmable, OTHER_SIDE, refuse, sideOfUser } from './rules'
+import { OTHER_SIDE, refuse, sideOfUser } from './rules'
 
 const CONFIRMATIONS_FOR_BADGE = 2
 /** Long enough for anyone to answer, and short enough to remember the face. */
 const HOURS_TO_CONFIRM = 1
 
-function isOpenToConfirm(call: Call): boolean {
-  const isRecent = call.endedAt !== null && new Date() < addHours(call.endedAt, HOURS_TO_CONFIRM)
-  return call.isOpen && isConfirmable(call) && isRecent
+/** Both sides saw each other in a call that ended lately, and they are still buddies. */
+function isConfirmable({ hasVideo, startedAt, endedAt, isOpen }: Call): boolean {
+  if (!hasVideo || !startedAt || !endedAt) return false
+  return isOpen && new Date() < addHours(endedAt, HOURS_TO_CONFIRM)
 }
 
 /** Whether the other side earns the badge by this side's confirmation, which is already stored. */
@@ -32,7 +33,7 @@ export async function confirm({ db, hub }: Context, callId: string, userId: stri
 
   const isVerified = await changeUser(db, confirmedId, async (tx) => {
     const call = await lockCall(tx, callId)
-    if (!call || !isOpenToConfirm(call)) throw refuse('not_confirmable')
+    if (!call || !isConfirmable(call)) throw refuse('not_confirmable')
     if (call[`${side}Confirmed`]) throw refuse('already_confirmed')
     await updateCall(tx, callId, { [`${side}Confirmed`]: true })
     const hasEarned = await earnsBadge(tx, call, side)

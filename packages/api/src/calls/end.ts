@@ -2,7 +2,7 @@ import type { EndReason } from '@saathi/core/calls/schemas'
 import { type Call, type CallRow, lockCall, updateCall } from '@saathi/queries/calls'
 import { min } from 'date-fns'
 import type { Context } from '../context'
-import { dueEnding, isConfirmable, isMissed } from './rules'
+import { dueEnding, isMissed } from './rules'
 
 export async function recordIfMissed({ events }: Context, call: CallRow): Promise<void> {
   const { id: callId, channelId, callerId } = call
@@ -33,7 +33,7 @@ export async function endCall(
   if (!ended) return
 
   const { channelId, endReason: reason } = ended
-  const notice = { callId, channelId, reason, canConfirm: isConfirmable(ended) }
+  const notice = { callId, channelId, reason }
   hub.sendToSocket(ended.callerSocketId, 'call:ended', notice)
   if (ended.calleeSocketId) hub.sendToSocket(ended.calleeSocketId, 'call:ended', notice)
   else hub.send([ended.calleeId], 'call:ended', notice)

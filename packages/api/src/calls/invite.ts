@@ -75,7 +75,7 @@ export async function invite(context: Context, asked: Invite, socket: UserSocket
   })
 
   if (call.state === 'ended') {
-    socket.emit('call:ended', { callId: call.id, channelId, reason: 'busy', canConfirm: false })
+    socket.emit('call:ended', { callId: call.id, channelId, reason: 'busy' })
     return recordIfMissed(context, call)
   }
   socket.emit('call:ringing', toCallInfo(call, callerView))

@@ -42,9 +42,3 @@ export function isGoingOn(call: Call, now: Date): boolean {
 export function isMissed({ calleeSocketId, endReason }: CallRow): boolean {
   return calleeSocketId === null && endReason !== 'declined' && endReason !== 'chat_closed'
 }
-
-/** Both sides have seen each other, and the call is over. */
-export function isConfirmable(call: CallRow): boolean {
-  const wasSeen = call.hasVideo && call.startedAt !== null
-  return wasSeen && call.state === 'ended' && call.endReason !== 'chat_closed'
-}

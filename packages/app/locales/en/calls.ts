@@ -1,1 +1,60 @@
-export const calls = {} as const
+export const calls = {
+  title: 'Call',
+  voice: 'Voice call',
+  verify: 'Verify by video',
+  accept: 'Accept',
+  acceptVideo: 'Accept with camera',
+  decline: 'Decline',
+  mute: 'Mute',
+  unmute: 'Unmute',
+  end: 'End call',
+  ended: 'The call has ended.',
+  muted: 'Your microphone is off.',
+  voiceOnly:
+    'A camera is off, so this call is voice only. It does not count for the Verified badge.',
+  videoOf: 'Live video of {{name}}',
+  secondsLeft_one: '{{count}} second left',
+  secondsLeft_other: '{{count}} seconds left',
+  allowOnPhone: 'Open Settings and allow the microphone. Then call again.',
+  allowInBrowser: 'Allow the microphone in your browser’s settings for this site. Then call again.',
+  from: {
+    voice: 'Voice call from {{name}}',
+    video: 'Video call from {{name}}',
+  },
+  about: {
+    voice: 'Your phone number stays private.',
+    video: 'It lasts one minute, so that you can each check that the other is real.',
+  },
+  phase: {
+    starting: 'Starting the call…',
+    ringing: 'Ringing…',
+    connecting: 'Connecting…',
+    live: 'Connected',
+  },
+  notice: {
+    declined: 'They cannot talk now. You can send a message.',
+    busy: 'They are on another call. You can send a message.',
+    no_answer: 'There was no answer. They will see a missed call.',
+    not_connected: 'The call could not connect. Please try again.',
+    time_up: 'The minute is over. This call does not count for the Verified badge.',
+    dropped: 'The call ended because the connection was lost.',
+    chat_closed: 'This chat is closed.',
+    calls_off:
+      'Calls are off, because this service is not yet set up to keep your internet address private in a call. You can still send messages.',
+    text_only:
+      'They chose “Text only”, so they get no voice calls. You can send a message, or verify by video with your camera on.',
+    in_call: 'You are already in a call. End it first.',
+    no_microphone: 'Calls need your microphone.',
+    offline: 'Calls need a connection.',
+    rate_limited: 'You have called several times. Wait 10 minutes, or send a message.',
+    failed: 'The call did not work. Please try again.',
+  },
+  confirm: {
+    title: 'Does {{name}} match their profile?',
+    hint: 'Say yes only if the person on the call is the person in this profile. If you are not sure, skip.',
+    yes: 'This person matches their profile',
+    skip: 'Skip',
+    thanks: 'Thank you. Your answer is saved.',
+    tooLate: 'This call can no longer be confirmed.',
+  },
+} as const

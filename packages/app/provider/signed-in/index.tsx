@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react'
+import { CallOverlay } from '../../features/calls/call-overlay'
 import { useChatEngine } from '../../features/chat/engine/use-chat-engine'
 import { WarningNotice } from '../../features/moderation/warning-notice'
 import { RefusedWriteNotice } from '../../features/outbox/refused-notice'
@@ -18,6 +19,7 @@ export function SignedInProvider({ children }: { children: ReactNode }): ReactNo
       {children}
       <RefusedWriteNotice />
       <WarningNotice />
+      <CallOverlay />
     </>
   )
 }

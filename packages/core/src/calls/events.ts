@@ -29,6 +29,6 @@ export type CallServerEvents = {
   'call:accept': { callId: string; video: boolean; ice: IceSettings }
   /** Media has connected on both sides. A verification call has `seconds` left. */
   'call:connected': { callId: string; seconds: number | null }
-  'call:ended': { callId: string; channelId: string; reason: EndReason; canConfirm: boolean }
+  'call:ended': { callId: string; channelId: string; reason: EndReason }
   signal: { callId: string; data: unknown }
 }

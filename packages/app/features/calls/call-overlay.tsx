@@ -1,0 +1,31 @@
+import { announce } from '@saathi/ui/announce'
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { onDemand } from '../../components/on-demand'
+import { CallWindow } from './call-window'
+import { callEngine, closeNotice, useCalls } from './store'
+
+const CallScreen = onDemand(async () => (await import('./screen')).CallScreen)
+
+/** Listens for calls, and shows one over whatever screen is open. */
+export function CallOverlay(): ReactNode {
+  const { t } = useTranslation()
+  const isShown = useCalls(
+    ({ call, notice, confirmations }) => !!(call ?? notice ?? confirmations[0]),
+  )
+
+  useEffect(() => {
+    callEngine()
+    return useCalls.subscribe(({ call, notice }, before) => {
+      if (before.call && !call && !notice) announce(t('calls.ended'))
+    })
+  }, [t])
+
+  if (!isShown) return null
+  // Back and Escape close a notice. A stray press of either must not end a call.
+  return (
+    <CallWindow label={t('calls.title')} onEscape={closeNotice}>
+      <CallScreen />
+    </CallWindow>
+  )
+}

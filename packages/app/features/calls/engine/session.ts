@@ -1,0 +1,109 @@
+import { CONNECT_SECONDS, RING_SECONDS, VERIFICATION_SECONDS } from '@saathi/core/calls/schemas'
+import type { ClientListeners, ServerListeners } from '@saathi/core/realtime/events'
+import type { Socket } from 'socket.io-client'
+import type { StoreApi } from 'zustand'
+import type { ActiveCall, CallState, CallTransport, Notice, OpenTransport } from './types'
+
+/** How long past its own deadline the server's word is waited for. */
+const GRACE_SECONDS = 15
+
+export type CallServices = {
+  socket: Socket<ServerListeners, ClientListeners>
+  store: StoreApi<CallState>
+  openTransport: OpenTransport
+}
+
+/** One call on this device. Once it is closed, whatever still arrives for it does nothing. */
+export type CallSession = {
+  call: () => ActiveCall
+  transport: () => CallTransport | undefined
+  update: (change: Partial<ActiveCall>) => void
+  /** Gives nothing when the call is over by then, or is now for want of a microphone. */
+  openMedia: () => Promise<CallTransport | undefined>
+  /** Ends the call from this side if nothing has moved it on in time. */
+  awaitServer: () => void
+  /** Tells the server, then closes. */
+  end: (notice?: Notice) => void
+  close: (notice?: Notice) => void
+}
+
+function patience({ phase, kind }: ActiveCall): [seconds: number, notice?: Notice] | undefined {
+  if (phase === 'starting') return [GRACE_SECONDS, 'offline']
+  if (phase === 'ringing') return [RING_SECONDS + GRACE_SECONDS, 'dropped']
+  if (phase === 'connecting') return [CONNECT_SECONDS + GRACE_SECONDS, 'not_connected']
+  if (phase !== 'live') return [RING_SECONDS + GRACE_SECONDS]
+  // The server ends it first, unless it cannot be heard. The camera stops at zero either way.
+  return kind === 'verification' ? [VERIFICATION_SECONDS, 'time_up'] : undefined
+}
+
+function afterCall({ confirmations }: CallState, call: ActiveCall, reason?: Notice): CallState {
+  const { callId, person } = call
+  const isToConfirm = callId && call.video && call.phase === 'live' && reason !== 'chat_closed'
+  const needsNotice = reason && !(isToConfirm && reason === 'time_up')
+  return {
+    call: undefined,
+    notice: needsNotice ? { reason, person } : undefined,
+    confirmations: isToConfirm ? [...confirmations, { callId, person }] : confirmations,
+  }
+}
+
+export function createCallSession(
+  { socket, store, openTransport }: CallServices,
+  first: ActiveCall,
+  onClosed: () => void,
+): CallSession {
+  let call = first
+  let transport: CallTransport | undefined
+  let timer: ReturnType<typeof setTimeout> | undefined
+  let isClosed = false
+
+  function update(change: Partial<ActiveCall>): void {
+    if (isClosed) return
+    call = { ...call, ...change }
+    transport?.setMuted(call.isMuted)
+    store.setState({ call, notice: undefined })
+  }
+
+  function close(reason?: Notice): void {
+    if (isClosed) return
+    isClosed = true
+    clearTimeout(timer)
+    transport?.close()
+    onClosed()
+    store.setState((state) => afterCall(state, call, reason))
+  }
+
+  function end(notice?: Notice): void {
+    const { callId } = call
+    const dropped = notice === 'dropped' || notice === 'not_connected'
+    // While the socket is down this waits for it, and frees both sides if a server was killed.
+    if (!isClosed && callId) socket.emit('call:end', { callId, dropped })
+    close(notice)
+  }
+
+  async function openMedia(): Promise<CallTransport | undefined> {
+    const opened = await openTransport(call.video).catch(() => end('failed'))
+    if (isClosed) return void opened?.close()
+    if (!opened) return void end('no_microphone')
+    transport = opened
+    update({ localStream: opened.localStream, video: opened.hasCamera })
+    return opened
+  }
+
+  function awaitServer(): void {
+    clearTimeout(timer)
+    const limit = patience(call)
+    if (limit && !isClosed) timer = setTimeout(() => end(limit[1]), limit[0] * 1000)
+  }
+
+  update({})
+  return {
+    call: () => call,
+    transport: () => transport,
+    update,
+    openMedia,
+    awaitServer,
+    end,
+    close,
+  }
+}

@@ -1,0 +1,62 @@
+import type { CallInfo, CallRefusal, EndReason, IceSettings } from '@saathi/core/calls/schemas'
+import type { Person } from '@saathi/core/people/schemas'
+import type { MediaStream } from '../media/webrtc'
+
+export type TransportEvents = {
+  onSignal: (data: unknown) => void
+  onRemoteStream: (stream: MediaStream) => void
+  onConnected: () => void
+  onFailed: () => void
+}
+
+/** The media of one call, from the moment the microphone is open. */
+export type CallTransport = {
+  localStream: MediaStream
+  hasCamera: boolean
+  /** Only once the callee has accepted. The caller makes the offer. */
+  connect: (
+    options: { ice: IceSettings; video: boolean; isCaller: boolean } & TransportEvents,
+  ) => void
+  receive: (data: unknown) => void
+  setMuted: (isMuted: boolean) => void
+  close: () => void
+}
+
+/** Asks for the microphone, and perhaps the camera. Without a microphone it gives nothing. */
+export type OpenTransport = (wantsCamera: boolean) => Promise<CallTransport | undefined>
+
+/**
+ * A caller goes through `starting` and `ringing`, a callee through `incoming` and `answering`, and
+ * then both through `connecting` and `live`.
+ */
+export type Phase = 'starting' | 'ringing' | 'incoming' | 'answering' | 'connecting' | 'live'
+
+export type ActiveCall = Omit<CallInfo, 'callId' | 'startsMuted'> & {
+  /** Unknown until the server has answered the invite. */
+  callId?: string
+  phase: Phase
+  isCaller: boolean
+  isMuted: boolean
+  /** When a verification call ends, by `performance.now()`. */
+  endsAt?: number
+  localStream?: MediaStream
+  remoteStream?: MediaStream
+}
+
+export type Notice =
+  | Exclude<EndReason, 'hung_up' | 'cancelled' | 'answered_elsewhere'>
+  | Exclude<CallRefusal, 'not_confirmable' | 'already_confirmed'>
+  | 'no_microphone'
+  | 'offline'
+  | 'rate_limited'
+  | 'failed'
+
+export type Confirmation = { callId: string; person: Person }
+
+/** The overlay shows the first of these that there is. */
+export type CallState = {
+  call?: ActiveCall
+  notice?: { reason: Notice; person: Person }
+  /** They wait while another call comes between. */
+  confirmations: Confirmation[]
+}

@@ -1,0 +1,5 @@
+// A browser asks when the device is opened, and refuses there.
+const leaveToBrowser = async (): Promise<boolean> => true
+
+export const askForMicrophone = leaveToBrowser
+export const askForCamera = leaveToBrowser

@@ -1,0 +1,80 @@
+import type { CallTransport, OpenTransport } from '../engine/types'
+import { askForCamera, askForMicrophone } from './permissions'
+import { getUserMedia, type MediaStream, RTCPeerConnection, releaseStream } from './webrtc'
+
+/** Enough to know a face, and light enough for a poor network. */
+const CAMERA = { facingMode: 'user', width: 640, height: 480, frameRate: 24 }
+
+type Signal = { description?: { type: 'offer' | 'answer'; sdp: string }; candidate?: unknown }
+
+/** Gives nothing when a device is refused, missing or in use. */
+function openDevices(hasCamera: boolean): Promise<MediaStream | undefined> {
+  return getUserMedia({ audio: true, video: hasCamera && CAMERA }).catch(() => undefined)
+}
+
+function createTransport(localStream: MediaStream): CallTransport {
+  let peer: RTCPeerConnection | undefined
+  let receive: CallTransport['receive'] = () => {}
+
+  const connect: CallTransport['connect'] = ({ ice, video, isCaller, ...events }) => {
+    const connection = new RTCPeerConnection({ ...ice, bundlePolicy: 'max-bundle' })
+    peer = connection
+    for (const track of localStream.getTracks()) {
+      if (video || track.kind === 'audio') connection.addTrack(track, localStream)
+      else track.stop()
+    }
+    connection.addEventListener('icecandidate', ({ candidate }) => {
+      if (candidate) events.onSignal({ candidate: candidate.toJSON() })
+    })
+    connection.addEventListener('track', ({ streams: [stream] }) => {
+      if (stream) events.onRemoteStream(stream)
+    })
+    connection.addEventListener('connectionstatechange', () => {
+      if (connection.connectionState === 'connected') events.onConnected()
+      if (connection.connectionState === 'failed') events.onFailed()
+    })
+
+    // Sent before it is set, so that it reaches the other side ahead of the candidates it starts.
+    const describe = async (description: NonNullable<Signal['description']>): Promise<void> => {
+      events.onSignal({ description: { type: description.type, sdp: description.sdp } })
+      await connection.setLocalDescription(description)
+    }
+
+    const apply = async ({ description, candidate }: Signal): Promise<void> => {
+      // One candidate that cannot be used leaves the others.
+      if (candidate) await connection.addIceCandidate(candidate).catch(() => {})
+      if (!description) return
+      await connection.setRemoteDescription(description)
+      if (description.type === 'offer') await describe(await connection.createAnswer())
+    }
+
+    let steps = Promise.resolve()
+    const queue = (step: () => Promise<void>): void => {
+      steps = steps.then(step).catch(events.onFailed)
+    }
+    receive = (data) => queue(() => apply(data as Signal))
+    if (isCaller) queue(async () => describe(await connection.createOffer()))
+  }
+
+  return {
+    localStream,
+    hasCamera: localStream.getVideoTracks().length > 0,
+    connect,
+    receive: (data) => receive(data),
+    setMuted: (isMuted) => {
+      for (const track of localStream.getAudioTracks()) track.enabled = !isMuted
+    },
+    close: () => {
+      peer?.close()
+      releaseStream(localStream)
+    },
+  }
+}
+
+/** Written once over the standard API, which react-native-webrtc gives to phones. */
+export const openTransport: OpenTransport = async (wantsCamera) => {
+  if (!(await askForMicrophone())) return undefined
+  const mayUseCamera = wantsCamera && (await askForCamera())
+  const stream = (mayUseCamera && (await openDevices(true))) || (await openDevices(false))
+  return stream && createTransport(stream)
+}

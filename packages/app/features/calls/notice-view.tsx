@@ -1,0 +1,40 @@
+import type { Person } from '@saathi/core/people/schemas'
+import { Button } from '@saathi/ui/button'
+import { LiveText } from '@saathi/ui/live-text'
+import { Text } from '@saathi/ui/text'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Linking, Platform } from 'react-native'
+import { CallLayout, type WithHeading } from './call-layout'
+import type { Notice } from './engine/types'
+import { closeNotice } from './store'
+
+type NoticeViewProps = WithHeading & { reason: Notice; person: Person }
+
+/** Why a call did not happen, or ended before anyone hung up. */
+export function NoticeView({ heading, reason, person }: NoticeViewProps): ReactNode {
+  const { t } = useTranslation()
+  const needsSettings = reason === 'no_microphone'
+  // A page cannot open the browser's settings.
+  const isWeb = Platform.OS === 'web'
+
+  const buttons = (
+    <>
+      {needsSettings && !isWeb && (
+        <Button label={t('common.openPhoneSettings')} onPress={() => void Linking.openSettings()} />
+      )}
+      <Button label={t('common.close')} variant='secondary' onPress={closeNotice} />
+    </>
+  )
+
+  return (
+    <CallLayout heading={heading} person={person} title={person.displayName} buttons={buttons}>
+      <LiveText textAlign='center'>{t(`calls.notice.${reason}`)}</LiveText>
+      {needsSettings && (
+        <Text tone='muted' textAlign='center'>
+          {t(isWeb ? 'calls.allowInBrowser' : 'calls.allowOnPhone')}
+        </Text>
+      )}
+    </CallLayout>
+  )
+}

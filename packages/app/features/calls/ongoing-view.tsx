@@ -1,0 +1,87 @@
+import { Banner } from '@saathi/ui/banner'
+import { Button } from '@saathi/ui/button'
+import { LiveText } from '@saathi/ui/live-text'
+import Mic from 'lucide-react-native/icons/mic'
+import MicOff from 'lucide-react-native/icons/mic-off'
+import Phone from 'lucide-react-native/icons/phone'
+import PhoneOff from 'lucide-react-native/icons/phone-off'
+import Video from 'lucide-react-native/icons/video'
+import VideoOff from 'lucide-react-native/icons/video-off'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { CallLayout, type WithHeading } from './call-layout'
+import { Countdown } from './countdown'
+import type { ActiveCall } from './engine/types'
+import { callEngine } from './store'
+import { useCallSound } from './use-call-sound'
+import { VideoStage } from './video-stage'
+
+function AnswerButtons({ call }: { call: ActiveCall }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Button
+        label={t(call.video ? 'calls.acceptVideo' : 'calls.accept')}
+        icon={call.video ? Video : Phone}
+        isBusy={call.phase === 'answering'}
+        onPress={() => void callEngine().accept()}
+      />
+      <Button
+        label={t('calls.decline')}
+        variant='danger'
+        icon={PhoneOff}
+        onPress={() => callEngine().hangUp()}
+      />
+    </>
+  )
+}
+
+function TalkButtons({ call: { phase, isMuted } }: { call: ActiveCall }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <>
+      {phase !== 'starting' && (
+        <Button
+          label={t(isMuted ? 'calls.unmute' : 'calls.mute')}
+          variant='secondary'
+          icon={isMuted ? Mic : MicOff}
+          onPress={() => callEngine().toggleMute()}
+        />
+      )}
+      <Button
+        label={t('calls.end')}
+        variant='danger'
+        icon={PhoneOff}
+        onPress={() => callEngine().hangUp()}
+      />
+    </>
+  )
+}
+
+export function OngoingView({ heading, call }: WithHeading & { call: ActiveCall }): ReactNode {
+  const { t } = useTranslation()
+  const { phase, person, video, endsAt } = call
+  const isAsked = phase === 'incoming' || phase === 'answering'
+  const kind = video ? 'video' : 'voice'
+  const name = person.displayName
+  useCallSound(call)
+
+  return (
+    <CallLayout
+      heading={heading}
+      person={person}
+      title={isAsked ? t(`calls.from.${kind}`, { name }) : name}
+      picture={video && call.remoteStream ? <VideoStage call={call} /> : undefined}
+      buttons={isAsked ? <AnswerButtons call={call} /> : <TalkButtons call={call} />}
+    >
+      <LiveText tone='muted' textAlign='center'>
+        {t(isAsked ? `calls.about.${kind}` : `calls.phase.${phase}`)}
+      </LiveText>
+      {endsAt !== undefined && <Countdown endsAt={endsAt} />}
+      {call.kind === 'verification' && !video && (
+        <Banner icon={VideoOff} message={t('calls.voiceOnly')} />
+      )}
+      {call.isMuted && <Banner icon={MicOff} message={t('calls.muted')} />}
+    </CallLayout>
+  )
+}

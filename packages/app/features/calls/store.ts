@@ -1,0 +1,24 @@
+import { create } from 'zustand'
+import { perSignIn } from '../../stores/per-sign-in'
+import { socket } from '../../utils/socket'
+import { startCallEngine } from './engine/engine'
+import type { CallState, OpenTransport } from './engine/types'
+
+export const useCalls = create<CallState>(() => ({ confirmations: [] }))
+
+const openTransport: OpenTransport = async (wantsCamera) =>
+  (await import('./media/transport')).openTransport(wantsCamera)
+
+export const callEngine = perSignIn(() =>
+  startCallEngine({ socket, store: useCalls, openTransport }),
+)
+
+export function closeNotice(): void {
+  useCalls.setState({ notice: undefined })
+}
+
+export function closeConfirmation(callId: string): void {
+  useCalls.setState(({ confirmations }) => ({
+    confirmations: confirmations.filter((each) => each.callId !== callId),
+  }))
+}
