@@ -1,8 +1,48 @@
-import type { ReactNode } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { View } from 'react-native'
 import { Page } from '../../components/page'
+import { QueryFallback } from '../../components/query-state'
+import { useParams } from '../../navigation/hooks'
+import { Conversation } from './conversation'
+import { useOpenChannel } from './engine/open-channel'
+import { useChannel } from './engine/use-channels'
+import { HeaderActions } from './header-actions'
+import { stopReading } from './messages/read-aloud'
+import { useChatWords } from './use-chat-words'
 
 export function ConversationScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const { channelId } = useParams<'Conversation'>()
+  const query = useChannel(channelId)
+  const channel = query.data
+  const words = useChatWords()
+  const isFocused = useIsFocused()
+  const cursor = useRef<View>(null)
+
+  useOpenChannel(channelId, isFocused)
+  useEffect(() => (isFocused ? stopReading : undefined), [isFocused])
+
+  const notes = [
+    channel?.buddy?.managedByCaregiver && t('profiles.person.managed'),
+    channel?.ward && t('chat.writingFor', { ward: channel.ward.displayName }),
+  ]
+
+  return (
+    <Page
+      isTitleSmall
+      body='fixed'
+      title={channel ? words.title(channel) : t('chat.title')}
+      subtitle={notes.filter(Boolean).join(' · ')}
+      trailing={channel && <HeaderActions channel={channel} />}
+      arrival={cursor}
+    >
+      {channel ? (
+        <Conversation key={channel.id} channel={channel} cursor={cursor} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Page>
+  )
 }

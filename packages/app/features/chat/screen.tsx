@@ -1,8 +1,49 @@
+import { Button } from '@saathi/ui/button'
+import { EmptyState } from '@saathi/ui/empty-state'
+import { List } from '@saathi/ui/list'
+import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { QueryFallback, RetryBanner } from '../../components/query-state'
+import { useAppNavigation } from '../../navigation/hooks'
+import { ChannelRow } from './channel-row'
+import { useChannels } from './engine/use-channels'
+import { useCalendar } from './use-calendar'
+
+function NoChats(): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  return (
+    <EmptyState
+      icon={MessagesSquare}
+      title={t('chat.list.emptyTitle')}
+      message={t('chat.list.emptyMessage')}
+    >
+      <Button label={t('chat.list.findPeople')} onPress={() => navigation.navigate('Discover')} />
+      <Button
+        variant='secondary'
+        label={t('chat.list.seeRequests')}
+        onPress={() => navigation.navigate('Requests')}
+      />
+    </EmptyState>
+  )
+}
 
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('navigation.Chats')} />
+  const channels = useChannels()
+  const calendar = useCalendar()
+  return (
+    <Page title={t('navigation.Chats')} body='fixed'>
+      <List
+        label={t('navigation.Chats')}
+        items={channels.data ?? []}
+        keyOf={(channel) => channel.id}
+        renderItem={(channel) => <ChannelRow channel={channel} calendar={calendar} />}
+        header={<RetryBanner query={channels} />}
+        empty={channels.data ? <NoChats /> : <QueryFallback query={channels} />}
+      />
+    </Page>
+  )
 }

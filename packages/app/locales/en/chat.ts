@@ -23,8 +23,6 @@ export const chat = {
     queued: 'Message queued. It will be sent when you are back online.',
     sent: 'Message sent.',
     not_sent: 'Message not sent.',
-    many_one: '{{count}} new message',
-    many_other: '{{count}} new messages',
   },
   missedCall: 'Missed call',
   unansweredCall: 'Call not answered',
@@ -71,11 +69,12 @@ export const chat = {
     stop: 'Stop reading',
     noVoice: 'This device could not read the message aloud. Check its text-to-speech settings.',
     notSent: 'This message was not sent. Its text stays here until you remove it.',
-    edit: 'Put it back in the box',
+    retry: 'Send again',
     remove: 'Remove this message',
   },
   money: {
     note: 'This message may be asking for money or a code. You do not have to send anything. If you are not sure, ask someone you trust.',
+    report: 'Report',
     helpline: 'Fraud helpline: {{number}}',
   },
   contact: {

@@ -1,0 +1,86 @@
+import type { Channel } from '@saathi/core/chat/schemas'
+import { Avatar } from '@saathi/ui/avatar'
+import { CountBadge } from '@saathi/ui/count-badge'
+import { Facts } from '@saathi/ui/facts'
+import { Row } from '@saathi/ui/row'
+import { YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake'
+import Users from 'lucide-react-native/icons/users'
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { PersonRow } from '../../components/person-row'
+import { useAppNavigation } from '../../navigation/hooks'
+import type { Calendar } from './calendar'
+import { STATE_ICONS } from './messages/state-icons'
+import { useChannelPreview } from './use-channel-preview'
+import { useChatWords } from './use-chat-words'
+
+type ChannelRowProps = { channel: Channel; calendar: Calendar }
+
+function useWhen({ channel, calendar }: ChannelRowProps): string | undefined {
+  const { t } = useTranslation()
+  const instant = channel.lastMessage?.createdAt
+  if (!instant) return undefined
+  const days = calendar.daysAgo(instant)
+  if (days <= 0) return calendar.time(instant)
+  return days === 1 ? t('chat.yesterday') : calendar.shortDate(instant)
+}
+
+export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps): ReactNode {
+  const { t } = useTranslation()
+  const { id, buddy, ward, unreadCount } = props.channel
+  const navigation = useAppNavigation()
+  const title = useChatWords().title(props.channel)
+  const { text, isLive, state } = useChannelPreview(props.channel)
+  const when = useWhen(props)
+  const isUnread = unreadCount > 0
+  const forWard = ward && t('chat.writingFor', { ward: ward.displayName })
+  const stateWord = state && t(`chat.state.${state}`)
+  const unread = isUnread && t('chat.list.unread', { count: unreadCount })
+  const spoken = [unread, forWard, text, stateWord, when].filter(Boolean).join(', ')
+
+  const row = {
+    onPress: () => navigation.navigate('Conversation', { channelId: id }),
+    trailing: (
+      <YStack alignItems='flex-end' gap='xxs'>
+        <Text size='caption' tone={isUnread ? 'limeText' : 'muted'}>
+          {when}
+        </Text>
+        <CountBadge count={unreadCount} />
+      </YStack>
+    ),
+    children: (
+      <>
+        <Text
+          size='small'
+          numberOfLines={2}
+          isBold={isUnread}
+          tone={isLive ? 'accent' : isUnread ? 'text' : 'muted'}
+        >
+          {text}
+        </Text>
+        <Facts
+          facts={[
+            forWard ? { icon: HeartHandshake, label: forWard } : null,
+            state && {
+              icon: STATE_ICONS[state],
+              label: t(`chat.state.${state}`),
+              tone: state === 'not_sent' ? 'danger' : 'muted',
+            },
+          ]}
+        />
+      </>
+    ),
+  }
+
+  if (buddy) return <PersonRow person={buddy} spokenDetail={spoken} {...row} />
+  return (
+    <Row
+      title={title}
+      label={[title, t('chat.list.group'), spoken].join(', ')}
+      leading={<Avatar name={title} icon={Users} />}
+      {...row}
+    />
+  )
+})

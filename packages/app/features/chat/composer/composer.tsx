@@ -1,0 +1,114 @@
+import { messageTextSchema } from '@saathi/core/chat/schemas'
+import { hasContactDetails } from '@saathi/core/text/contact-details'
+import { isVisible } from '@saathi/core/text/tidy'
+import { ConfirmSheet } from '@saathi/ui/confirm-sheet'
+import { FieldError } from '@saathi/ui/field-error'
+import { focusOn, whenSettled } from '@saathi/ui/focus'
+import { tapLightly } from '@saathi/ui/haptics'
+import { IconButton } from '@saathi/ui/icon-button'
+import { Input } from '@saathi/ui/input'
+import { XStack, YStack } from '@saathi/ui/stacks'
+import { useIsShort } from '@saathi/ui/use-text-scale'
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
+import { sendMessage } from '../engine/actions'
+import { setDraft, useDraft } from '../engine/drafts'
+import { signalTyping } from '../engine/typing'
+import { PhraseChips, PhrasesButton } from './quick-phrases'
+
+export type ComposerHandle = { add: (text: string) => void }
+
+type ComposerProps = {
+  channelId: string
+  hasPhraseChips: boolean
+  onFocus: () => void
+  onSent: () => void
+  ref?: Ref<ComposerHandle>
+}
+
+/** Only this reads the draft, so that typing draws nothing else again. */
+export function Composer({
+  channelId,
+  hasPhraseChips,
+  onFocus,
+  onSent,
+  ref,
+}: ComposerProps): ReactNode {
+  const { t } = useTranslation()
+  const draft = useDraft(channelId)
+  const isShort = useIsShort()
+  const input = useRef<TextInput>(null)
+  const [problem, setProblem] = useState<'empty' | 'tooLong'>()
+  const [isAsking, setIsAsking] = useState(false)
+
+  function write(text: string): void {
+    setProblem(undefined)
+    setDraft(channelId, text)
+    if (text) signalTyping(channelId)
+  }
+
+  function add(text: string): void {
+    write(draft.trim() ? `${draft.trimEnd()} ${text}` : text)
+    whenSettled(() => focusOn(input))
+  }
+  useImperativeHandle(ref, () => ({ add }))
+
+  function send(): void {
+    setIsAsking(false)
+    sendMessage(channelId, draft)
+    write('')
+    tapLightly()
+    onSent()
+  }
+
+  function submit(): void {
+    const isValid = messageTextSchema.safeParse(draft).success
+    if (!isValid) setProblem(isVisible(draft) ? 'tooLong' : 'empty')
+    else if (hasContactDetails(draft)) setIsAsking(true)
+    else send()
+  }
+
+  return (
+    <YStack gap='xs' paddingHorizontal='xs' paddingTop='xxs' paddingBottom='sm'>
+      <YStack paddingHorizontal='xxs' gap='xs'>
+        {hasPhraseChips && !isShort && !draft && <PhraseChips onChoose={add} />}
+        <FieldError message={problem && t(`chat.composer.${problem}`)} />
+      </YStack>
+      <XStack alignItems='flex-end' paddingRight='xxs'>
+        <PhrasesButton onChoose={add} />
+        <YStack flex={1} marginRight='xs'>
+          <Input
+            ref={input}
+            isPill
+            multiline
+            maxLines={isShort ? 2 : 5}
+            label={t('chat.composer.label')}
+            placeholder={t('chat.composer.label')}
+            isInvalid={problem !== undefined}
+            value={draft}
+            onChangeText={write}
+            onFocus={onFocus}
+            onEnter={submit}
+          />
+        </YStack>
+        <IconButton
+          variant='accent'
+          icon={SendHorizontal}
+          label={t('chat.composer.send')}
+          onPress={submit}
+        />
+      </XStack>
+      <ConfirmSheet
+        isOpen={isAsking}
+        title={t('chat.contact.title')}
+        message={t('chat.contact.message')}
+        confirmLabel={t('chat.contact.send')}
+        cancelLabel={t('chat.contact.keep')}
+        onConfirm={send}
+        onClose={() => setIsAsking(false)}
+      />
+    </YStack>
+  )
+}

@@ -1,0 +1,106 @@
+import type { Channel } from '@saathi/core/chat/schemas'
+import type { Person } from '@saathi/core/people/schemas'
+import type { TranscriptHandle } from '@saathi/ui/transcript'
+import { useIsShort } from '@saathi/ui/use-text-scale'
+import { type ReactNode, type RefObject, useMemo, useRef, useState } from 'react'
+import type { View } from 'react-native'
+import { QueryFallback, RetryBanner } from '../../components/query-state'
+import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
+import { ReportSheet } from '../reports/report-sheet'
+import { ClosedNotice } from './composer/closed-notice'
+import { Composer, type ComposerHandle } from './composer/composer'
+import { useConversation } from './engine/use-conversation'
+import { MessageList } from './messages/message-list'
+import { MessageSheet } from './messages/message-sheet'
+import { TypingLine } from './messages/typing-line'
+import { useAnnouncements } from './messages/use-announcements'
+import { Openers } from './openers'
+import { TalkPreferences } from './talk-preferences'
+import { useIsClosed } from './use-is-closed'
+
+type ConversationProps = { channel: Channel; cursor: RefObject<View | null> }
+
+export function Conversation({ channel, cursor }: ConversationProps): ReactNode {
+  const conversation = useConversation(channel.id)
+  const { query } = conversation
+  const blocked = useBlockedUserIds()
+  const isClosed = useIsClosed(channel)
+  const isShort = useIsShort()
+  const composer = useRef<ComposerHandle>(null)
+  const transcript = useRef<TranscriptHandle>(null)
+  const hasStartedWriting = useRef(false)
+  const [openKey, setOpenKey] = useState<string>()
+  const [suspect, setSuspect] = useState<Person>()
+
+  const isGroup = channel.group !== null
+  const items = useMemo(
+    () => conversation.items.filter((item) => !(isGroup && blocked.has(item.senderId))),
+    [conversation.items, isGroup, blocked],
+  )
+  useAnnouncements(channel, items)
+
+  // The unread messages may come after a saved copy has shown. The list then opens anew, once.
+  const [firstUnreadKey, setFirstUnreadKey] = useState(conversation.firstUnreadKey)
+  if (!firstUnreadKey && conversation.firstUnreadKey) setFirstUnreadKey(conversation.firstUnreadKey)
+
+  const isMissing = query.data === undefined && channel.lastMessage !== null
+  const isEmpty = items.length === 0 && !isMissing
+  const openItem = items.find((item) => item.key === openKey)
+  const preferences = !isClosed && <TalkPreferences buddy={channel.buddy} />
+
+  return (
+    <>
+      {!isShort && preferences}
+      <MessageList
+        key={firstUnreadKey ?? String(isMissing)}
+        {...{ channel, conversation, items, firstUnreadKey, cursor, hasStartedWriting, transcript }}
+        onOpen={setOpenKey}
+        onReport={setSuspect}
+        header={
+          <>
+            {isShort && preferences}
+            {isMissing && <QueryFallback query={query} />}
+            {isEmpty && !isClosed && (
+              <Openers channel={channel} onChoose={(text) => composer.current?.add(text)} />
+            )}
+          </>
+        }
+        footer={
+          <>
+            <RetryBanner query={query} />
+            <TypingLine channel={channel} items={items} />
+          </>
+        }
+      />
+      {isClosed ? (
+        <ClosedNotice channelId={channel.id} />
+      ) : (
+        <Composer
+          ref={composer}
+          channelId={channel.id}
+          hasPhraseChips={!isEmpty}
+          onFocus={() => {
+            hasStartedWriting.current = true
+          }}
+          onSent={() => transcript.current?.scrollToEnd()}
+        />
+      )}
+      {openItem && (
+        <MessageSheet
+          item={openItem}
+          ward={channel.ward}
+          isClosed={isClosed}
+          onClose={() => setOpenKey(undefined)}
+        />
+      )}
+      {suspect && (
+        <ReportSheet
+          isOpen
+          person={suspect}
+          initialReason='asking_for_money'
+          onClose={() => setSuspect(undefined)}
+        />
+      )}
+    </>
+  )
+}

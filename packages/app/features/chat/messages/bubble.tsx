@@ -1,0 +1,68 @@
+import { Icon } from '@saathi/ui/icon'
+import { Wrap, XStack, YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import PhoneMissed from 'lucide-react-native/icons/phone-missed'
+import type { ReactNode } from 'react'
+import type { ChatItem } from '../engine/items'
+import { STATE_ICONS } from './state-icons'
+
+type BubbleProps = {
+  item: ChatItem
+  senderName: string | undefined
+  body: string
+  time: string
+  stateWord: string | undefined
+}
+
+const looks = {
+  delivered: { fill: 'cyan', edge: 'cyan', ink: 'onAccent', note: 'onAccent' },
+  queued: { fill: 'page', edge: 'border', ink: 'text', note: 'muted' },
+  not_sent: { fill: 'dangerSoft', edge: 'danger', ink: 'text', note: 'danger' },
+  received: { fill: 'raised', edge: 'raised', ink: 'text', note: 'muted' },
+} as const
+
+function lookOf({ kind, state }: ChatItem): (typeof looks)[keyof typeof looks] {
+  if (kind === 'missed_call') return looks.received
+  return looks[state === 'sent' || state === 'seen' ? 'delivered' : state]
+}
+
+export function Bubble({ item, senderName, body, time, stateWord }: BubbleProps): ReactNode {
+  const { fill, edge, ink, note } = lookOf(item)
+  return (
+    <YStack
+      paddingHorizontal='md'
+      paddingVertical='xs'
+      borderRadius='sheet'
+      {...{ [item.isMine ? 'borderBottomRightRadius' : 'borderBottomLeftRadius']: 'chip' }}
+      borderWidth={1.5}
+      borderStyle={item.state === 'queued' ? 'dashed' : 'solid'}
+      borderColor={edge}
+      backgroundColor={fill}
+    >
+      {senderName ? (
+        <Text isBold size='small' tone={item.isMine ? ink : 'limeText'}>
+          {senderName}
+        </Text>
+      ) : null}
+      <XStack gap='xs'>
+        {item.kind === 'missed_call' && <Icon icon={PhoneMissed} size={18} tone='danger' />}
+        <Text tone={ink} flexShrink={1}>
+          {body}
+        </Text>
+      </XStack>
+      <Wrap columnGap='xs' rowGap={0} justifyContent={item.isMine ? 'flex-end' : 'flex-start'}>
+        <Text size='caption' tone={note}>
+          {time}
+        </Text>
+        {stateWord && item.state !== 'received' ? (
+          <XStack gap={2} maxWidth='100%'>
+            <Icon icon={STATE_ICONS[item.state]} size={14} tone={note} />
+            <Text size='caption' tone={note} flexShrink={1} isBold={item.state === 'not_sent'}>
+              {stateWord}
+            </Text>
+          </XStack>
+        ) : null}
+      </Wrap>
+    </YStack>
+  )
+}

@@ -1,0 +1,90 @@
+import { asksForMoney } from '@saathi/core/chat/money-request'
+import type { Person } from '@saathi/core/people/schemas'
+import { FieldError } from '@saathi/ui/field-error'
+import { IconButton } from '@saathi/ui/icon-button'
+import { radius } from '@saathi/ui/metrics'
+import { XStack, YStack } from '@saathi/ui/stacks'
+import { Touchable } from '@saathi/ui/touchable'
+import { useIsNarrow } from '@saathi/ui/use-text-scale'
+import { memo, type ReactNode, type Ref, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { Calendar } from '../calendar'
+import type { ChatItem } from '../engine/items'
+import { useChatWords } from '../use-chat-words'
+import { Bubble } from './bubble'
+import { MoneyNote } from './money-note'
+import { Separator } from './separator'
+import { useReadAloud } from './use-read-aloud'
+
+type MessageRowProps = {
+  item: ChatItem
+  calendar: Calendar
+  /** The reader's own ward in this chat. */
+  ward: Person | null
+  isGroup: boolean
+  isFirstOfDay: boolean
+  isFirstUnread: boolean
+  /** One Tab passes the whole history. The arrow keys walk through it. */
+  isTabStop: boolean
+  onOpen: (key: string) => void
+  onReport: (person: Person) => void
+  focusRef?: Ref<View>
+}
+
+function useDayName(calendar: Calendar, instant: string): string {
+  const { t } = useTranslation()
+  const days = calendar.daysAgo(instant)
+  if (days === 0) return t('chat.today')
+  return days === 1 ? t('chat.yesterday') : calendar.longDate(instant)
+}
+
+export const MessageRow = memo(function MessageRow({
+  item,
+  calendar,
+  ward,
+  ...props
+}: MessageRowProps): ReactNode {
+  const { t } = useTranslation()
+  const words = useChatWords()
+  const isNarrow = useIsNarrow()
+  const day = useDayName(calendar, item.createdAt)
+  const body = words.body(item)
+  const reading = useReadAloud(item.key, body)
+  const isReceivedText = !item.isMine && item.kind === 'text'
+  const hasMoneyNote = useMemo(() => isReceivedText && asksForMoney(body), [isReceivedText, body])
+  const time = calendar.time(item.createdAt)
+  const stateWord =
+    item.state === 'received' || item.kind !== 'text' ? undefined : t(`chat.state.${item.state}`)
+  const isNamed = item.isMine ? ward !== null : props.isGroup || item.actingForWardId !== null
+
+  return (
+    <YStack gap='xs' paddingHorizontal='md' paddingVertical={3}>
+      {props.isFirstOfDay && <Separator label={day} />}
+      {props.isFirstUnread && <Separator isUnread label={t('chat.newMessages')} />}
+      <XStack justifyContent={item.isMine ? 'flex-end' : 'flex-start'}>
+        <Touchable
+          isRetold
+          ref={props.focusRef}
+          label={[words.sentence(item, ward), time, stateWord].filter(Boolean).join(', ')}
+          isTabStop={props.isTabStop}
+          onPress={() => props.onOpen(item.key)}
+          style={{ flexShrink: 1, maxWidth: isNarrow ? '94%' : '82%', borderRadius: radius.sheet }}
+        >
+          <Bubble
+            {...{ item, body, time, stateWord }}
+            senderName={isNamed ? words.sender(item, ward) : undefined}
+          />
+        </Touchable>
+        {isReceivedText && !isNarrow && (
+          // A shortcut for fingers. Everyone else has it in the message's sheet, at no extra stop.
+          <View aria-hidden>
+            <IconButton variant='muted' isTabStop={false} {...reading.button} />
+          </View>
+        )}
+      </XStack>
+      <FieldError message={reading.error} />
+      {hasMoneyNote && <MoneyNote sender={item.sender} onReport={props.onReport} />}
+    </YStack>
+  )
+})

@@ -1,0 +1,42 @@
+import type { Person } from '@saathi/core/people/schemas'
+import { HELPLINES } from '@saathi/core/resources/helplines'
+import { Banner } from '@saathi/ui/banner'
+import { Button } from '@saathi/ui/button'
+import Flag from 'lucide-react-native/icons/flag'
+import Phone from 'lucide-react-native/icons/phone'
+import Shield from 'lucide-react-native/icons/shield'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
+import { useMe } from '../../../stores/session'
+
+type MoneyNoteProps = { sender: Person | null; onReport: (person: Person) => void }
+
+export function MoneyNote({ sender, onReport }: MoneyNoteProps): ReactNode {
+  const { t } = useTranslation()
+  const { country } = useMe()
+  const helpline = HELPLINES.find((line) => line.country === country && line.purpose === 'fraud')
+  return (
+    <Banner isSilent icon={Shield} message={t('chat.money.note')}>
+      {sender && (
+        <Button
+          isCompact
+          variant='secondary'
+          icon={Flag}
+          label={t('chat.money.report')}
+          onPress={() => onReport(sender)}
+        />
+      )}
+      {helpline && (
+        <Button
+          isCompact
+          role='link'
+          variant='quiet'
+          icon={Phone}
+          label={t('chat.money.helpline', { number: helpline.number })}
+          onPress={() => void Linking.openURL(`tel:${helpline.number}`)}
+        />
+      )}
+    </Banner>
+  )
+}

@@ -1,0 +1,44 @@
+import { languageOf } from '@saathi/ui/language'
+import { speak, stop } from 'expo-speech'
+import { create } from 'zustand'
+
+/** Android refuses more than 4,000 code units at once, which a long Hindi message exceeds. */
+const PIECES = /.{1,3000}(?=\s|$)|.{1,3000}/gs
+
+type Reading = { key: string; hasFailed: boolean }
+
+const useReading = create<{ reading?: Reading }>(() => ({}))
+
+export function stopReading(): void {
+  if (!useReading.getState().reading) return
+  useReading.setState({ reading: undefined })
+  void stop()
+}
+
+/** Reads a message in the language of its script, with the accent of the reader's country. */
+export function readAloud(key: string, text: string, country: string): void {
+  stopReading()
+  const reading = { key, hasFailed: false }
+  useReading.setState({ reading })
+  // Stopping reports an end or an error too, by which time another message may be under way.
+  const endWith = (next: Reading | undefined) => (): void => {
+    if (useReading.getState().reading === reading) useReading.setState({ reading: next })
+  }
+
+  const language = languageOf(text, 'en') === 'hi' ? 'hi-IN' : `en-${country}`
+  const pieces = text.match(PIECES) ?? []
+  pieces.forEach((piece, index) => {
+    speak(piece, {
+      language,
+      onDone: index === pieces.length - 1 ? endWith(undefined) : undefined,
+      onError: endWith({ key, hasFailed: true }),
+    })
+  })
+}
+
+export function useReadingState(key: string): 'idle' | 'reading' | 'failed' {
+  return useReading(({ reading }) => {
+    if (reading?.key !== key) return 'idle'
+    return reading.hasFailed ? 'failed' : 'reading'
+  })
+}

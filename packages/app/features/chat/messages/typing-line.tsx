@@ -1,0 +1,31 @@
+import type { Channel } from '@saathi/core/chat/schemas'
+import { Text } from '@saathi/ui/text'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { usePersonWords } from '../../../components/use-person-words'
+import { useBlockedUserIds } from '../../blocks/use-hidden-user-ids'
+import type { ChatItem } from '../engine/items'
+import { useTypingUserIds } from '../engine/typing'
+
+type TypingLineProps = { channel: Channel; items: readonly ChatItem[] }
+
+/** Never announced: it would talk over the messages. It keeps its line, so that nothing jumps. */
+export function TypingLine({ channel, items }: TypingLineProps): ReactNode {
+  const { t } = useTranslation()
+  const { name } = usePersonWords()
+  const blocked = useBlockedUserIds()
+  const typists = useTypingUserIds(channel.id).filter((userId) => !blocked.has(userId))
+
+  function words(): string {
+    if (typists.length > 1) return t('chat.typingMany')
+    const person = channel.buddy ?? items.find((item) => item.senderId === typists[0])?.sender
+    return person ? t('chat.typingName', { name: name(person) }) : t('chat.typing')
+  }
+
+  const isShown = typists.length > 0
+  return (
+    <Text aria-hidden={!isShown} size='caption' tone='accent' paddingHorizontal='lg'>
+      {isShown ? words() : '\u00a0'}
+    </Text>
+  )
+}

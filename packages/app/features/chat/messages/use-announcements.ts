@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native'
+import { asksForMoney } from '@saathi/core/chat/money-request'
+import type { Channel } from '@saathi/core/chat/schemas'
+import { announce } from '@saathi/ui/announce'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { isOnline } from '../../../stores/network'
+import type { ChatItem } from '../engine/items'
+import { useChatWords } from '../use-chat-words'
+
+/** Says each message that arrives, and what becomes of each one sent, without moving the focus. */
+export function useAnnouncements(channel: Channel, items: readonly ChatItem[]): void {
+  const isShown = useIsFocused()
+  const [seqAtOpening] = useState(channel.lastMessage?.seq ?? 0)
+  const { t } = useTranslation()
+  const words = useChatWords()
+  const earlier = useRef(items)
+
+  const announceChanges = useEffectEvent((before: readonly ChatItem[]) => {
+    if (!isShown) return
+    const stateBefore = new Map(before.map((item) => [item.key, item.state]))
+    const newestSeq = before.reduce((newest, item) => Math.max(newest, item.seq ?? 0), seqAtOpening)
+    const outcomes = new Set<'queued' | 'sent' | 'not_sent'>()
+
+    for (const item of items) {
+      const was = stateBefore.get(item.key)
+      if (item.state === 'received' && (item.seq ?? 0) > newestSeq) {
+        announce(words.sentence(item, null))
+        if (asksForMoney(item.text)) announce(t('chat.money.note'))
+      } else if (item.state === 'queued') {
+        if (was !== 'queued' && !isOnline()) outcomes.add('queued')
+      } else if (was === 'queued') {
+        outcomes.add(item.state === 'not_sent' ? 'not_sent' : 'sent')
+      }
+    }
+    for (const outcome of outcomes) announce(t(`chat.announce.${outcome}`))
+  })
+
+  useEffect(() => {
+    announceChanges(earlier.current)
+    earlier.current = items
+  }, [items])
+}

@@ -1,0 +1,52 @@
+import type { Channel } from '@saathi/core/chat/schemas'
+import { useTranslation } from 'react-i18next'
+import { useMe } from '../../stores/session'
+import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
+import { useUnsentState } from './engine/actions'
+import { useDraft } from './engine/drafts'
+import { useTypingUserIds } from './engine/typing'
+import { useChatWords } from './use-chat-words'
+import { useIsClosed } from './use-is-closed'
+
+/** Enough for two lines. A screen reader would otherwise read a whole letter in the list. */
+const PREVIEW = /^.{0,100}[\p{L}\p{M}]{0,20}/u
+
+export type ChannelPreview = {
+  text: string
+  isLive: boolean
+  /** What became of the reader's own last message. */
+  state?: 'queued' | 'sent' | 'seen' | 'not_sent'
+}
+
+function shorten(text: string): string {
+  const line = text.replace(/\s+/g, ' ')
+  const start = PREVIEW.exec(line)?.[0] ?? ''
+  return start.length < line.length ? `${start}…` : line
+}
+
+/** The line under a chat's name: the most recent thing that happened in it. */
+export function useChannelPreview(channel: Channel): ChannelPreview {
+  const { t } = useTranslation()
+  const words = useChatWords()
+  const me = useMe()
+  const blocked = useBlockedUserIds()
+  const isClosed = useIsClosed(channel)
+  const draft = useDraft(channel.id).trim()
+  const unsent = useUnsentState(channel.id) ?? undefined
+  const isTyping = useTypingUserIds(channel.id).some((userId) => !blocked.has(userId))
+  const { lastMessage: last, buddy } = channel
+  const quiet = (text: string): ChannelPreview => ({ text, isLive: false, state: unsent })
+
+  if (isClosed) return quiet(t('chat.closed'))
+  if (isTyping) return { text: t('chat.typing'), isLive: true, state: unsent }
+  if (draft && channel.unreadCount === 0)
+    return quiet(shorten(t('chat.list.draft', { text: draft })))
+  if (!last) return quiet(unsent ? '' : t('chat.list.noMessages'))
+  if (blocked.has(last.senderId)) return quiet('')
+
+  const message = { ...last, isMine: last.senderId === me.id, sender: channel.lastSender }
+  const isSenderPlain = last.kind !== 'text' || (buddy !== null && !message.isMine)
+  const text = shorten(isSenderPlain ? words.body(message) : words.sentence(message, null))
+  if (unsent || !message.isMine || last.kind !== 'text') return quiet(text)
+  return { text, isLive: false, state: buddy && buddy.readSeq >= last.seq ? 'seen' : 'sent' }
+}

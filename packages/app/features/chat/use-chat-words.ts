@@ -1,0 +1,42 @@
+import type { Channel, Message } from '@saathi/core/chat/schemas'
+import type { Person } from '@saathi/core/people/schemas'
+import { useTranslation } from 'react-i18next'
+import { usePersonWords } from '../../components/use-person-words'
+import { useMe } from '../../stores/session'
+
+type Written = Pick<Message, 'kind' | 'text'> & { isMine: boolean; sender: Person | null }
+
+type ChatWords = {
+  title: (channel: Channel) => string
+  /** Both names when a caregiver writes for a ward. `ward` is the reader's own in this chat. */
+  sender: (message: Written, ward: Person | null) => string
+  body: (message: Written) => string
+  sentence: (message: Written, ward: Person | null) => string
+}
+
+export function useChatWords(): ChatWords {
+  const { t } = useTranslation()
+  const { name } = usePersonWords()
+  const me = useMe()
+
+  const title: ChatWords['title'] = ({ group, buddy }) =>
+    group?.name ?? (buddy ? name(buddy) : t('chat.title'))
+
+  const sender: ChatWords['sender'] = ({ isMine, sender: person }, ward) => {
+    if (isMine && !ward) return t('chat.you')
+    if (isMine && ward) return t('chat.onBehalf', { caregiver: me.displayName, ward: name(ward) })
+    if (!person) return t('chat.formerMember')
+    if (!person.caregiverName || person.deleted) return name(person)
+    return t('chat.onBehalf', { caregiver: person.caregiverName, ward: name(person) })
+  }
+
+  const body: ChatWords['body'] = ({ kind, text, isMine }) => {
+    if (kind === 'text') return text
+    return t(isMine ? 'chat.unansweredCall' : 'chat.missedCall')
+  }
+
+  const sentence: ChatWords['sentence'] = (message, ward) =>
+    t('chat.said', { sender: sender(message, ward), text: body(message) })
+
+  return { title, sender, body, sentence }
+}
