@@ -11,7 +11,9 @@ const LANGUAGE_CHOICES: Choice<Language>[] = [
   { value: 'hi', label: 'हिंदी' },
 ]
 
-export function LanguageChoice({ isLabelHidden }: { isLabelHidden?: boolean }): ReactNode {
+type LanguageChoiceProps = { isLabelHidden?: boolean; onChosen?: (language: Language) => void }
+
+export function LanguageChoice({ isLabelHidden, onChosen }: LanguageChoiceProps): ReactNode {
   const { t } = useTranslation()
   const choose = useMutation({ mutationFn: chooseLanguage })
   return (
@@ -21,7 +23,7 @@ export function LanguageChoice({ isLabelHidden }: { isLabelHidden?: boolean }): 
       layout='chips'
       options={LANGUAGE_CHOICES}
       value={useLanguage()}
-      onChange={(language) => choose.mutate(language)}
+      onChange={(language) => choose.mutate(language, { onSuccess: () => onChosen?.(language) })}
       error={choose.isError ? t('errors.api.no_answer') : undefined}
     />
   )

@@ -1,8 +1,41 @@
+import { APP_NAME } from '@saathi/core/brand'
+import { Heading } from '@saathi/ui/heading'
+import { YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { useLanguage } from '../../provider/i18n/language'
+import { OperatorContact } from '../auth/operator-contact'
+
+const STORED = ['profile', 'email', 'location', 'messages', 'calls', 'reports', 'deletion'] as const
+const CREDITS = ['places', 'states', 'fonts', 'hindi'] as const
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const edition = { name: APP_NAME[useLanguage()], version: Constants.expoConfig?.version ?? '' }
+  return (
+    <Page title={t('settings.about.title')} subtitle={t('settings.about.version', edition)}>
+      <Text>{t('welcome.promise')}</Text>
+
+      <Heading>{t('settings.about.storedTitle')}</Heading>
+      {STORED.map((kind) => (
+        <YStack key={kind} gap='xxs'>
+          <Text isBold>{t(`settings.about.stored.${kind}.title`)}</Text>
+          <Text tone='muted'>{t(`settings.about.stored.${kind}.text`)}</Text>
+        </YStack>
+      ))}
+
+      <Heading>{t('settings.about.helpTitle')}</Heading>
+      <OperatorContact />
+
+      <Heading>{t('settings.about.creditsTitle')}</Heading>
+      {CREDITS.map((credit) => (
+        <Text key={credit} size='small' tone='muted'>
+          {t(`settings.about.credits.${credit}`)}
+        </Text>
+      ))}
+    </Page>
+  )
 }

@@ -1,8 +1,60 @@
+import type { Language } from '@saathi/core/languages'
+import { updateUserRoute } from '@saathi/core/profiles/routes'
+import { Icon } from '@saathi/ui/icon'
+import { Row } from '@saathi/ui/row'
+import { Divider, YStack } from '@saathi/ui/stacks'
+import Ban from 'lucide-react-native/icons/ban'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Info from 'lucide-react-native/icons/info'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { LanguageChoice } from '../../components/language-choice'
 import { Page } from '../../components/page'
+import { useAppNavigation } from '../../navigation/hooks'
+import { NotificationsSwitch } from '../notifications/notifications-switch'
+import { queueWrite } from '../outbox/writes'
+import { SignOutButton } from './sign-out-button'
+import { ThemeChoice } from './theme-choice'
+
+const LINKS = [
+  { screen: 'MyProfile', label: 'settings.editProfile', icon: UserRoundPen },
+  { screen: 'Blocked', label: 'settings.blocked', icon: Ban },
+  { screen: 'Passkeys', label: 'passkeys.title', icon: KeyRound },
+  { screen: 'About', label: 'settings.about.title', icon: Info },
+  { screen: 'DeleteAccount', label: 'settings.deleteAccount', icon: Trash2 },
+] as const
+
+/** The server needs it only for mail, so the app has changed whatever it answers. */
+function tellServer(language: Language): void {
+  queueWrite(updateUserRoute, { params: { id: 'me' }, body: { language } }).catch(() => undefined)
+}
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('navigation.Settings')} />
+  const navigation = useAppNavigation()
+  return (
+    <Page title={t('navigation.Settings')}>
+      <LanguageChoice onChosen={tellServer} />
+      <ThemeChoice />
+      <NotificationsSwitch />
+      <Divider />
+      <YStack>
+        {LINKS.map(({ screen, label, icon }) => (
+          <Row
+            key={screen}
+            isFlush
+            icon={icon}
+            label={t(label)}
+            title={t(label)}
+            trailing={<Icon icon={ChevronRight} tone='muted' />}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
+      </YStack>
+      <SignOutButton />
+    </Page>
+  )
 }

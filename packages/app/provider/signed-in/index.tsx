@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react'
 import { CallOverlay } from '../../features/calls/call-overlay'
 import { useChatEngine } from '../../features/chat/engine/use-chat-engine'
 import { WarningNotice } from '../../features/moderation/warning-notice'
+import { useNotifications } from '../../features/notifications/use-notifications'
 import { RefusedWriteNotice } from '../../features/outbox/refused-notice'
 import { followChanges } from './follow-changes'
 import { keepConnected } from './keep-connected'
@@ -11,6 +12,7 @@ import { useFreshMe } from './use-fresh-me'
 export function SignedInProvider({ children }: { children: ReactNode }): ReactNode {
   useFreshMe()
   useChatEngine()
+  useNotifications()
   useEffect(followChanges, [])
   useEffect(keepConnected, [])
 

@@ -1,0 +1,132 @@
+import { brotliCompressSync, constants } from 'node:zlib'
+import { MODERATOR_EMAIL, newEmail } from '../../../apps/server/tests/support/people'
+import { suspend } from '../../../apps/server/tests/support/safety'
+import { expectAccessible } from '../support/accessibility'
+import { expect, test } from '../support/fixtures'
+import { LARGE_TEXT } from '../support/open-app'
+import { screenshot, title } from '../support/page'
+import { signInByCode } from '../support/sign-in'
+
+const inDevanagari = (digits) => digits.replace(/\d/g, (digit) => '०१२३४५६७८९'[digit])
+
+test('a wrong code can be corrected, also in Devanagari digits', async ({ server, openApp }) => {
+  const { email } = await server.join()
+  const page = await openApp()
+  await expect(title(page)).toBeFocused()
+  await screenshot(page, 'welcome')
+  await expectAccessible(page)
+  await page.getByRole('button', { name: 'Sign in' }).click()
+
+  const address = page.getByRole('textbox', { name: 'Email address' })
+  await address.fill('asha@')
+  await address.press('Enter')
+  await expect(page.getByRole('alert')).toHaveText('Type an email address, like name@example.com.')
+  await expect(address).toHaveValue('asha@')
+  await screenshot(page, 'sign-in')
+  await address.fill(` ${email.toUpperCase()} `)
+  await address.press('Enter')
+
+  await expect(title(page)).toHaveText('Enter your code')
+  await expect(title(page)).toBeFocused()
+  const code = await server.mailbox.takeCode(email)
+  const wrongDigit = code.endsWith('0') ? '1' : '0'
+  const field = page.getByRole('textbox', { name: 'Code' })
+  await field.fill(code.slice(0, 5) + wrongDigit)
+  await field.press('Enter')
+  await expect(page.getByRole('alert')).toContainText('That code is wrong')
+  await screenshot(page, 'code')
+  await expectAccessible(page)
+  await field.press('Backspace')
+  await field.press(wrongDigit)
+  await expect(field).toHaveValue(code.slice(0, 5) + wrongDigit)
+  await field.fill(inDevanagari(`${code.slice(0, 3)} ${code.slice(3)}`))
+  await field.press('Enter')
+  await expect(title(page)).toHaveText('Discover')
+
+  await page.reload()
+  await expect(title(page)).toHaveText('Discover')
+})
+
+test('a new person signs in, in Hindi at 200% text, and reaches onboarding', async ({
+  server,
+  openApp,
+}) => {
+  const email = newEmail()
+  const page = await openApp({ ...LARGE_TEXT, theme: 'light' })
+  await page.getByRole('radio', { name: 'हिंदी' }).click()
+  await expect(title(page)).toHaveText('साथी')
+  await screenshot(page, 'welcome-large')
+  await expectAccessible(page)
+  await page.getByRole('button', { name: 'साइन इन करें' }).click()
+  await page.getByRole('textbox', { name: 'ईमेल पता' }).fill(email)
+  await screenshot(page, 'sign-in-large')
+  await expectAccessible(page)
+  await page.getByRole('button', { name: 'कोड भेजें' }).click()
+  await page.getByRole('textbox', { name: 'कोड' }).fill(await server.mailbox.takeCode(email))
+  expect(server.mailbox.mails.find(({ to }) => to === email).text).toContain('कोड')
+  await expectAccessible(page)
+  await page.getByRole('button', { name: 'साइन इन करें' }).click()
+  await expect(page).toHaveURL('/onboarding')
+})
+
+test('past the limit of codes the wait is named, and a code in hand still works', async ({
+  server,
+  openApp,
+}) => {
+  const email = newEmail()
+  const page = await openApp({ path: '/sign-in' })
+  for (let asked = 0; asked < 5; asked++)
+    await page.request.post('/api/auth/start', { data: { email } })
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email)
+  await page.getByRole('button', { name: 'Send code' }).click()
+  await expect(page.getByRole('alert')).toContainText(/Try again in \d+ minutes/)
+  await page.getByRole('button', { name: 'I already have a code' }).click()
+  await page.getByRole('textbox', { name: 'Code' }).fill(await server.mailbox.takeCode(email))
+  await page.getByRole('button', { name: 'Sign in' }).click()
+  await expect(page).toHaveURL('/onboarding')
+})
+
+test('a server without mail says where the code is', async ({ startServer, openApp }) => {
+  const server = await startServer({ SMTP_URL: '' })
+  const page = await openApp({ server, path: '/sign-in' })
+  await page.getByRole('textbox', { name: 'Email address' }).fill(newEmail())
+  await page.getByRole('button', { name: 'Send code' }).click()
+  await expect(page.getByRole('alert')).toContainText('printed in the terminal')
+})
+
+test('a suspension shows its notice at once, and again at sign-in', async ({ server, openApp }) => {
+  const person = await server.join()
+  const moderator = await server.signIn(MODERATOR_EMAIL)
+  if (!moderator.user) await server.join({ email: MODERATOR_EMAIL })
+  const page = await openApp({ as: person })
+  await expect(title(page)).toHaveText('Discover')
+  await suspend(moderator, person)
+  await expect(title(page)).toHaveText('Your account is suspended')
+  await expect(page.getByRole('main')).toContainText('hello@example.org')
+  await screenshot(page, 'suspended')
+  await expectAccessible(page)
+
+  await page.getByRole('button', { name: 'Back' }).click()
+  await page.getByRole('button', { name: 'Sign in' }).click()
+  await signInByCode(page, server, person.email)
+  await expect(title(page)).toHaveText('Your account is suspended')
+})
+
+test('the first screen loads under 600 kB of script, in either language', async ({ openApp }) => {
+  const scripts = []
+  const page = await openApp({
+    language: 'hi',
+    prepare: async (page) =>
+      page.on('response', (reply) => {
+        if (reply.request().resourceType() === 'script') scripts.push(reply.body())
+      }),
+  })
+  await expect(title(page)).toHaveText('साथी')
+  // Packaging compresses harder than this, so the sum errs on the high side.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 7 }
+  const sizes = (await Promise.all(scripts)).map(
+    (body) => brotliCompressSync(body, { params }).length,
+  )
+  expect(sizes).toHaveLength(3)
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(600_000)
+})
