@@ -5,15 +5,23 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 import UsersRound from 'lucide-react-native/icons/users-round'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useUnreadCount } from '../chat/engine/use-channels'
 
 type MainTabBarProps = { activeName: string; onSelect: (name: string) => void }
 
 export function MainTabBar({ activeName, onSelect }: MainTabBarProps): ReactNode {
   const { t } = useTranslation()
+  const unread = useUnreadCount()
   const tabs: Tab[] = [
     { key: 'Discover', label: t('navigation.Discover'), icon: Compass },
     { key: 'Requests', label: t('navigation.Requests'), icon: UserRoundPlus },
-    { key: 'Chats', label: t('navigation.Chats'), icon: MessageCircle },
+    {
+      key: 'Chats',
+      label: t('navigation.Chats'),
+      icon: MessageCircle,
+      count: unread,
+      spokenLabel: unread > 0 ? t('navigation.chatsUnread', { count: unread }) : undefined,
+    },
     { key: 'Groups', label: t('navigation.Groups'), icon: UsersRound },
   ]
   return (

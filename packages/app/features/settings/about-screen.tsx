@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
 import { useLanguage } from '../../provider/i18n/language'
 import { OperatorContact } from '../auth/operator-contact'
+import { CommunityRules } from '../profile-fields/community-rules'
 
 const STORED = ['profile', 'email', 'location', 'messages', 'calls', 'reports', 'deletion'] as const
 const CREDITS = ['places', 'states', 'fonts', 'hindi'] as const
@@ -18,6 +19,9 @@ export function AboutScreen(): ReactNode {
   return (
     <Page title={t('settings.about.title')} subtitle={t('settings.about.version', edition)}>
       <Text>{t('welcome.promise')}</Text>
+
+      <Heading>{t('settings.about.rulesTitle')}</Heading>
+      <CommunityRules />
 
       <Heading>{t('settings.about.storedTitle')}</Heading>
       {STORED.map((kind) => (

@@ -19,6 +19,7 @@ export const settings = {
   about: {
     title: 'About',
     version: '{{name}}, version {{version}}',
+    rulesTitle: 'Community rules',
     storedTitle: 'What we store, and who sees it',
     stored: {
       profile: {

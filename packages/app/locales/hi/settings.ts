@@ -19,6 +19,7 @@ export const settings: Translation<'settings'> = {
   about: {
     title: 'ऐप के बारे में',
     version: '{{name}}, संस्करण {{version}}',
+    rulesTitle: 'समुदाय के नियम',
     storedTitle: 'हम क्या रखते हैं, और वह किसे दिखता है',
     stored: {
       profile: {
