@@ -1,8 +1,115 @@
-import type { ReactNode } from 'react'
+import type { Filters } from '@saathi/core/search/filters'
+import { Chip } from '@saathi/ui/chip'
+import { focusOn } from '@saathi/ui/focus'
+import { List } from '@saathi/ui/list'
+import { YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { View } from 'react-native'
 import { Page } from '../../components/page'
+import { QueryFallback, RetryBanner } from '../../components/query-state'
+import { useMe } from '../../stores/session'
+import { useCodeLabels } from '../profile-fields/use-code-labels'
+import { ActingSwitcher } from './acting-switcher'
+import { FilterChips } from './filter-chips'
+import { FilterSheet } from './filter-sheet'
+import { ListEnd } from './list-end'
+import { NoMatches } from './no-matches'
+import { ResultCard } from './result-card'
+import { usePaging } from './use-paging'
+import { useResults } from './use-results'
+import { useSearcher } from './use-searcher'
+import { useSummary } from './use-summary'
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('navigation.Discover')} />
+  const city = useCodeLabels().city(useMe().place)
+  const searcher = useSearcher()
+  const results = useResults(searcher)
+  const summary = useSummary(results)
+  const paging = usePaging(results)
+  const filtersButton = useRef<View>(null)
+  const [isFiltering, setIsFiltering] = useState(false)
+  const { filters, setFilters, wardName } = searcher
+  const { query, cards } = results
+  const firstPage = query.data?.pages[0]
+  const isEmpty = cards.length === 0 && !query.hasNextPage
+
+  /** For a control that goes away with the change that it makes. */
+  function changeAndRefocus(next: Filters): void {
+    setFilters(next)
+    focusOn(filtersButton)
+  }
+
+  const header = (
+    <>
+      <YStack gap='md' paddingHorizontal='lg' paddingVertical='xs'>
+        <ActingSwitcher />
+        <FilterChips
+          searcher={searcher}
+          onChange={changeAndRefocus}
+          onOpenSheet={() => setIsFiltering(true)}
+        />
+        {summary && (
+          <Text size='small' tone='muted'>
+            {summary}
+          </Text>
+        )}
+      </YStack>
+      {!query.isFetchNextPageError && <RetryBanner query={query} />}
+    </>
+  )
+  const empty = firstPage ? (
+    <NoMatches filters={filters} suggestion={firstPage.suggestion} onChange={changeAndRefocus} />
+  ) : (
+    <QueryFallback query={query} />
+  )
+  const footer = (
+    <ListEnd
+      query={query}
+      filters={filters}
+      onShowMore={paging.onShowMore}
+      onChange={changeAndRefocus}
+    />
+  )
+
+  return (
+    <Page
+      body='fixed'
+      title={t('navigation.Discover')}
+      subtitle={
+        wardName ? t('search.acting.current', { name: wardName }) : t('search.near', { city })
+      }
+      trailing={
+        <Chip
+          ref={filtersButton}
+          icon={SlidersHorizontal}
+          label={t('search.filters')}
+          onPress={() => setIsFiltering(true)}
+        />
+      }
+    >
+      <List
+        label={t('search.results')}
+        items={cards}
+        keyOf={(card) => card.id}
+        renderItem={(card, index) => <ResultCard card={card} ref={paging.refOf(index)} />}
+        header={header}
+        empty={isEmpty ? empty : null}
+        footer={isEmpty ? null : footer}
+        onEndReached={paging.onEndReached}
+      />
+      {isFiltering && (
+        <FilterSheet
+          searcher={searcher}
+          onDone={(next) => {
+            setFilters(next)
+            setIsFiltering(false)
+          }}
+        />
+      )}
+    </Page>
+  )
 }

@@ -50,6 +50,8 @@ export const errors = {
     too_many_pixels: 'This photo is over 60 megapixels. Choose a smaller one.',
     passkey_limit: 'You have 10 passkeys. Remove one to add another.',
     passkey_not_added: 'The passkey was not added. Please try again.',
+    reversed_range: 'The oldest age must be the same as the youngest, or more.',
+    not_a_number: 'Type a whole number, like 25.',
     no_such_date: 'This date does not exist. Check the day and the month.',
     underage: 'You must be 18 or over.',
   },

@@ -1,0 +1,57 @@
+import { MIN_AGE } from '@saathi/core/profiles/age'
+import { TOP_SEARCH_AGE } from '@saathi/core/search/filters'
+import type { ageRangeSchema } from '@saathi/core/search/schemas'
+import { Field } from '@saathi/ui/field'
+import { Wrap, YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import { useIsNarrow } from '@saathi/ui/use-text-scale'
+import type { ReactNode } from 'react'
+import { type Control, Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import type { z } from 'zod'
+import { fieldMessage } from '../../utils/errors'
+
+type AgeFieldsProps = {
+  control: Control<z.input<typeof ageRangeSchema>, unknown, z.output<typeof ageRangeSchema>>
+  onSubmit: () => void
+}
+
+const BOUNDS = { min: MIN_AGE, max: TOP_SEARCH_AGE }
+
+export function AgeFields({ control, onSubmit }: AgeFieldsProps): ReactNode {
+  const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
+
+  const renderField = (name: 'minAge' | 'maxAge', label: string): ReactNode => (
+    <YStack flexGrow={1} flexBasis={isNarrow ? '100%' : 130}>
+      <Controller
+        control={control}
+        name={name}
+        render={({ field, fieldState }) => (
+          <Field
+            ref={field.ref}
+            label={label}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={onSubmit}
+            inputMode='numeric'
+            autoComplete='off'
+            error={fieldMessage(fieldState.error?.message, BOUNDS)}
+          />
+        )}
+      />
+    </YStack>
+  )
+
+  return (
+    <YStack role='group' aria-label={t('search.name.age')} gap='xs'>
+      <Wrap gap='md' alignItems='flex-start'>
+        {renderField('minAge', t('search.age.from'))}
+        {renderField('maxAge', t('search.age.to'))}
+      </Wrap>
+      <Text size='small' tone='muted'>
+        {t('search.age.hint')}
+      </Text>
+    </YStack>
+  )
+}

@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { ACCOUNT_TYPES, GENDERS, LOOKING_FOR } from '@saathi/core/profiles/codes'
+import { DISTANCES, type Filters } from '@saathi/core/search/filters'
+import { ageRangeSchema } from '@saathi/core/search/schemas'
+import { Button } from '@saathi/ui/button'
+import { CheckboxGroup, RadioGroup } from '@saathi/ui/choice-group'
+import { Sheet } from '@saathi/ui/sheet'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import { type ReactNode, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FoldedGroup } from '../profile-fields/folded-group'
+import { InterestsField } from '../profile-fields/interests-field'
+import { useCodeLabels } from '../profile-fields/use-code-labels'
+import { AgeFields } from './age-fields'
+import { DisabilityFilter } from './disability-filter'
+import { useDistanceWords } from './use-distance-words'
+import type { Searcher } from './use-searcher'
+
+const resolver = zodResolver(ageRangeSchema)
+
+type FilterSheetProps = { searcher: Searcher; onDone: (filters: Filters) => void }
+
+/** Mounted while it is open. Closing it keeps what was chosen, as its main button does. */
+export function FilterSheet({ searcher, onDone }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation()
+  const labels = useCodeLabels()
+  const distance = useDistanceWords()
+  const [draft, setDraft] = useState(searcher.filters)
+  const change = (part: Partial<Filters>): void => setDraft({ ...draft, ...part })
+  const { control, handleSubmit, getValues } = useForm({
+    resolver,
+    defaultValues: { minAge: String(draft.minAge ?? ''), maxAge: String(draft.maxAge ?? '') },
+  })
+  const apply = handleSubmit(({ minAge, maxAge }) => onDone({ ...draft, minAge, maxAge }))
+  // A mistyped age must not trap anyone in the sheet: the ages from before then stay.
+  const close = (): void => onDone({ ...draft, ...ageRangeSchema.safeParse(getValues()).data })
+
+  return (
+    <Sheet
+      isOpen
+      title={t('search.filters')}
+      onClose={close}
+      footer={<Button label={t('search.apply')} onPress={apply} />}
+    >
+      <RadioGroup
+        label={t('search.name.distance')}
+        options={DISTANCES.map((value) => ({ value, label: distance.name(value) }))}
+        value={draft.distanceKm}
+        onChange={(distanceKm) => change({ distanceKm })}
+      />
+      <AgeFields control={control} onSubmit={apply} />
+      <CheckboxGroup
+        label={t('search.name.gender')}
+        hint={t('search.genderHint')}
+        options={GENDERS.map((value) => ({ value, label: labels.gender(value) }))}
+        value={draft.gender}
+        onChange={(gender) => change({ gender })}
+      />
+      <RadioGroup
+        label={t('search.name.lookingFor')}
+        hint={t('search.lookingFor.hint')}
+        options={[
+          ...LOOKING_FOR.map((value) => ({ value, label: labels.lookingFor(value) })),
+          { value: 'any', label: t('search.lookingFor.any') },
+        ]}
+        value={draft.lookingFor[0] ?? 'any'}
+        onChange={(code) => change({ lookingFor: code === 'any' ? [] : [code] })}
+      />
+      <RadioGroup
+        label={t('search.name.role')}
+        options={(['any', ...ACCOUNT_TYPES] as const).map((value) => ({
+          value,
+          label: t(`search.role.${value}`),
+        }))}
+        value={draft.role[0] ?? 'any'}
+        onChange={(code) => change({ role: code === 'any' ? [] : [code] })}
+      />
+      <DisabilityFilter
+        hasDisabilities={searcher.hasDisabilities}
+        wardName={searcher.wardName}
+        value={draft.disabilities}
+        onChange={(disabilities) => change({ disabilities })}
+      />
+      <FoldedGroup
+        title={t('search.name.interests')}
+        icon={Sparkles}
+        summary={draft.interests.map(labels.interest).join(', ')}
+        startsOpen={false}
+      >
+        <InterestsField
+          hint={t('search.interestsHint')}
+          value={draft.interests}
+          onChange={(interests) => change({ interests })}
+        />
+      </FoldedGroup>
+    </Sheet>
+  )
+}

@@ -1,0 +1,48 @@
+import { type Filters, withoutFilters } from '@saathi/core/search/filters'
+import type { Suggestion } from '@saathi/core/search/schemas'
+import { Button } from '@saathi/ui/button'
+import { EmptyState } from '@saathi/ui/empty-state'
+import { Text } from '@saathi/ui/text'
+import Telescope from 'lucide-react-native/icons/telescope'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDistanceWords } from './use-distance-words'
+
+type NoMatchesProps = {
+  filters: Filters
+  suggestion: Suggestion | null
+  onChange: (filters: Filters) => void
+}
+
+/** One press leads to a search that finds someone. */
+export function NoMatches({ filters, suggestion, onChange }: NoMatchesProps): ReactNode {
+  const { t } = useTranslation()
+  const distance = useDistanceWords()
+  const look = { icon: Telescope, title: t('search.empty.title') }
+  if (!suggestion) return <EmptyState {...look} message={t('search.empty.nobody')} />
+
+  const { distanceKm, dropFilters } = suggestion
+  const follow = (): void => onChange({ ...withoutFilters(filters, dropFilters), distanceKm })
+  if (dropFilters.length === 0) {
+    return (
+      <EmptyState {...look} message={t('search.empty.farther')}>
+        <Button label={distance.action(distanceKm)} onPress={follow} />
+      </EmptyState>
+    )
+  }
+
+  const names = { filters: dropFilters.map((name) => t(`search.name.${name}`)).join(', ') }
+  return (
+    <EmptyState
+      {...look}
+      message={t(`search.empty.${dropFilters.length > 1 ? 'dropSeveral' : 'dropOne'}`, names)}
+    >
+      {distanceKm !== filters.distanceKm && (
+        <Text size='small' tone='muted' textAlign='center'>
+          {t('search.empty.alsoWiden', { distance: distance.name(distanceKm) })}
+        </Text>
+      )}
+      <Button label={t('search.empty.drop', names)} onPress={follow} />
+    </EmptyState>
+  )
+}

@@ -1,0 +1,60 @@
+import { MIN_AGE } from '@saathi/core/profiles/age'
+import {
+  activeFilters,
+  type FilterName,
+  type Filters,
+  TOP_SEARCH_AGE,
+  withoutFilters,
+} from '@saathi/core/search/filters'
+import { useTranslation } from 'react-i18next'
+import { useCodeLabels } from '../profile-fields/use-code-labels'
+import { useDistanceWords } from './use-distance-words'
+import type { Searcher } from './use-searcher'
+
+export type ActiveFilter = { key: string; label: string; without: Filters }
+
+type ListName = Exclude<FilterName, 'age'>
+
+/** One entry for each value that narrows the search, with the filters that are left without it. */
+export function useActiveFilters({ filters, wardName }: Searcher): ActiveFilter[] {
+  const { t } = useTranslation()
+  const labels = useCodeLabels()
+  const distance = useDistanceWords()
+  const { distanceKm, minAge: min = MIN_AGE, maxAge: max = TOP_SEARCH_AGE } = filters
+
+  function each<Name extends ListName>(
+    name: Name,
+    labelOf: (code: Filters[Name][number]) => string,
+  ): ActiveFilter[] {
+    const codes: Filters[Name][number][] = filters[name]
+    return codes.map((code) => ({
+      key: `${name}.${code}`,
+      label: labelOf(code),
+      without: { ...filters, [name]: codes.filter((other) => other !== code) },
+    }))
+  }
+
+  const radius: ActiveFilter = {
+    key: 'distance',
+    label: distance.name(distanceKm),
+    without: { ...filters, distanceKm: 'any' },
+  }
+  const age: ActiveFilter = {
+    key: 'age',
+    label: t(max === TOP_SEARCH_AGE ? 'search.age.over' : 'search.age.between', { min, max }),
+    without: withoutFilters(filters, ['age']),
+  }
+  const same = wardName
+    ? t('search.disabilities.sameAsWardChip', { name: wardName })
+    : t('search.disabilities.sameChip')
+
+  return [
+    ...(distanceKm === 'any' ? [] : [radius]),
+    ...each('lookingFor', (code) => t(`search.lookingFor.${code}`)),
+    ...(activeFilters(filters).includes('age') ? [age] : []),
+    ...each('gender', labels.gender),
+    ...each('role', (code) => t(`search.role.${code}`)),
+    ...each('disabilities', (code) => (code === 'same' ? same : labels.disability(code))),
+    ...each('interests', labels.interest),
+  ]
+}

@@ -1,0 +1,41 @@
+import type { Card } from '@saathi/core/people/schemas'
+import { searchRoute } from '@saathi/core/search/routes'
+import { type SearchPage, toSearchQuery } from '@saathi/core/search/schemas'
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  useInfiniteQuery,
+} from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { callApi } from '../../utils/api'
+import { useHiddenUserIds } from '../blocks/use-hidden-user-ids'
+import type { Searcher } from './use-searcher'
+
+export type Results = {
+  query: UseInfiniteQueryResult<InfiniteData<SearchPage>>
+  cards: Card[]
+  /** Tells this search from every other. */
+  key: string
+}
+
+/** Each search has a cache entry of its own, so a slow answer can never replace a newer one. */
+export function useResults({ filters, wardId }: Searcher): Results {
+  const asked = { ...toSearchQuery(filters), actingForWardId: wardId }
+  const hiddenUserIds = useHiddenUserIds()
+  const query = useInfiniteQuery({
+    queryKey: ['search', asked],
+    initialPageParam: '',
+    queryFn: ({ pageParam, signal }) =>
+      callApi(searchRoute, { query: { ...asked, cursor: pageParam || undefined }, signal }),
+    getNextPageParam: (page) => page.nextCursor,
+  })
+
+  const cards = useMemo(() => {
+    const all = query.data?.pages.flatMap((page) => page.items) ?? []
+    // Someone who edits their profile between two pages can be on both.
+    const once = new Map(all.map((card) => [card.id, card]))
+    return [...once.values()].filter((card) => !hiddenUserIds.has(card.userId))
+  }, [query.data, hiddenUserIds])
+
+  return { query, cards, key: JSON.stringify(asked) }
+}

@@ -1,0 +1,37 @@
+import { type Filters, NO_FILTERS } from '@saathi/core/search/filters'
+import { createAccountStore } from '../../stores/account-storage'
+import { useActingWard, useActingWardId } from '../../stores/acting'
+import { useMe } from '../../stores/session'
+
+/** Saathi is not a dating app, so a first search looks for friends. */
+const FIRST_FILTERS: Filters = { ...NO_FILTERS, distanceKm: '25', lookingFor: ['friends'] }
+
+const useSavedFilters = createAccountStore<Record<string, Filters>>('search-filters', () => ({}))
+
+/** The profile that searches, which is the user's own or a ward's, with the filters it last used. */
+export type Searcher = {
+  wardId?: string
+  wardName?: string
+  hasDisabilities: boolean
+  filters: Filters
+  setFilters: (filters: Filters) => void
+}
+
+export function useSearcher(): Searcher {
+  const me = useMe()
+  const wardId = useActingWardId()
+  const ward = useActingWard()
+  const profileId = wardId ?? me.id
+  const saved = useSavedFilters((all) => all[profileId]) ?? FIRST_FILTERS
+  // "Same as mine" would find nobody once the profile's disabilities have been removed.
+  const hasDisabilities = (wardId ? ward : me)?.disabilities.length !== 0
+  const disabilities = saved.disabilities.filter((code) => hasDisabilities || code !== 'same')
+
+  return {
+    wardId,
+    wardName: ward?.displayName,
+    hasDisabilities,
+    filters: { ...saved, disabilities },
+    setFilters: (filters) => useSavedFilters.setState({ [profileId]: filters }),
+  }
+}
