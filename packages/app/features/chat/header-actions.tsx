@@ -7,13 +7,16 @@ import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '../../navigation/hooks'
+import { CallButtons } from '../calls/call-buttons'
 import { PersonActions } from './person-actions'
 import { useChatWords } from './use-chat-words'
+import { useIsClosed } from './use-is-closed'
 
 export function HeaderActions({ channel }: { channel: Channel }): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const title = useChatWords().title(channel)
+  const isClosed = useIsClosed(channel)
   const [isOpen, setIsOpen] = useState(false)
   const close = (): void => setIsOpen(false)
   const { group, buddy } = channel
@@ -29,6 +32,7 @@ export function HeaderActions({ channel }: { channel: Channel }): ReactNode {
   }
   return (
     <>
+      {!isClosed && <CallButtons channel={channel} />}
       <IconButton
         icon={EllipsisVertical}
         label={t('chat.options')}

@@ -31,7 +31,7 @@ export function MoneyNote({ sender, onReport }: MoneyNoteProps): ReactNode {
         <Button
           isCompact
           role='link'
-          variant='quiet'
+          variant='secondary'
           icon={Phone}
           label={t('chat.money.helpline', { number: helpline.number })}
           onPress={() => void Linking.openURL(`tel:${helpline.number}`)}
