@@ -4,6 +4,7 @@ import {
   listGroupsRoute,
   removeMemberRoute,
 } from '@saathi/core/groups/routes'
+import { holds, isMember } from '@saathi/queries/access'
 import { lockAccounts } from '@saathi/queries/accounts'
 import { listInvitedIds } from '@saathi/queries/group-invitations'
 import {
@@ -54,8 +55,12 @@ export function registerGroups(context: Context): void {
 
   serve(removeMemberRoute, async ({ params: { id, userId }, viewer }) => {
     const concerned = await db.transaction(async (tx) => {
-      const { group, memberIds } = await requireMembership(tx, viewer.id, await lockGroup(tx, id))
-      if (userId !== viewer.id && group.ownerId !== viewer.id) throw new Refusal('forbidden')
+      const locked = await lockGroup(tx, id)
+      const isLeaving = userId === viewer.id
+      // Leaving twice is leaving once, and tells nothing of the group.
+      if (isLeaving && !(locked && (await holds(tx, isMember(userId, locked.channelId))))) return []
+      const { group, memberIds } = await requireMembership(tx, viewer.id, locked)
+      if (!isLeaving && group.ownerId !== viewer.id) throw new Refusal('forbidden')
       const invitedIds = await listInvitedIds(tx, group)
       await removeMember(tx, group, userId)
       return [...memberIds, ...invitedIds]

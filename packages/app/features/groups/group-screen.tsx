@@ -1,8 +1,59 @@
+import type { Group } from '@saathi/core/groups/schemas'
+import { Button } from '@saathi/ui/button'
+import { Facts } from '@saathi/ui/facts'
+import { YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { QueryState } from '../../components/query-state'
+import { useAppNavigation, useParams } from '../../navigation/hooks'
+import { InviteButton } from './invite-button'
+import { LeaveButton } from './leave-button'
+import { MemberRow } from './member-row'
+import { Section } from './section'
+import { useGroupFacts } from './use-group-facts'
+import { useGroup } from './use-groups'
+import { WaitingBanner } from './waiting-banner'
+
+function GroupView({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const { channelId } = group
+
+  return (
+    <>
+      <YStack gap='md' paddingHorizontal='lg' paddingBottom='lg'>
+        <Facts facts={useGroupFacts(group)} />
+        {group.description ? <Text>{group.description}</Text> : null}
+        <Button
+          label={t('groups.openChat')}
+          icon={MessageCircle}
+          // Back to the chat that this was opened from, if it was.
+          onPress={() => navigation.navigate('Conversation', { channelId }, { pop: true })}
+        />
+        <InviteButton groupId={group.id} />
+      </YStack>
+      <Section title={t('groups.members')}>
+        {group.members.map((member) => (
+          <MemberRow key={member.userId} group={group} member={member} />
+        ))}
+      </Section>
+      <YStack paddingHorizontal='lg'>
+        <LeaveButton group={group} />
+      </YStack>
+    </>
+  )
+}
 
 export function GroupScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const query = useGroup(useParams<'Group'>().groupId)
+  return (
+    <Page title={query.data?.name ?? t('groups.one')} body='flush'>
+      <WaitingBanner />
+      <QueryState query={query}>{(group) => <GroupView group={group} />}</QueryState>
+    </Page>
+  )
 }

@@ -1,8 +1,92 @@
-import type { ReactNode } from 'react'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { createGroupRoute } from '@saathi/core/groups/routes'
+import {
+  GROUP_DESCRIPTION_LENGTH,
+  GROUP_NAME_LENGTH,
+  newGroupSchema,
+} from '@saathi/core/groups/schemas'
+import { Button } from '@saathi/ui/button'
+import { Field } from '@saathi/ui/field'
+import { FieldError } from '@saathi/ui/field-error'
+import { randomUUID } from 'expo-crypto'
+import { type ReactNode, useEffect, useState } from 'react'
+import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import type { z } from 'zod'
 import { Page } from '../../components/page'
+import { useAppNavigation } from '../../navigation/hooks'
+import { createAccountStore } from '../../stores/account-storage'
+import { fieldMessage } from '../../utils/errors'
+import { InterestsField } from '../profile-fields/interests-field'
+import { useGroupWrite } from './use-group-write'
+
+type Draft = z.input<typeof newGroupSchema>
+
+const NO_DRAFT: Draft = { name: '', description: '', interest: null }
+
+/** What was typed outlives Back and a restart. */
+const useDraft = createAccountStore<Draft>('group-draft', () => NO_DRAFT)
 
 export function NewGroupScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const navigation = useAppNavigation()
+  const [clientId] = useState(() => randomUUID())
+  const { control, handleSubmit, subscribe } = useForm({
+    defaultValues: useDraft.getState(),
+    resolver: zodResolver(newGroupSchema),
+  })
+  const name = useController({ control, name: 'name' })
+  const description = useController({ control, name: 'description' })
+  const { field: interest } = useController({ control, name: 'interest' })
+  const create = useGroupWrite(createGroupRoute, t('groups.created'), (group) => {
+    useDraft.setState(NO_DRAFT)
+    if (group) navigation.replace('Group', { groupId: group.id })
+    else navigation.goBack()
+  })
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useDraft.setState(values),
+      }),
+    [subscribe],
+  )
+
+  const submit = handleSubmit((values) => create.send({ body: { ...values, clientId } }))
+  const footer = (
+    <>
+      <FieldError message={create.error} />
+      <Button label={t('groups.create')} isBusy={create.isBusy} onPress={() => void submit()} />
+    </>
+  )
+
+  return (
+    <Page title={t('groups.new')} footer={footer}>
+      <Field
+        ref={name.field.ref}
+        label={t('groups.name')}
+        value={name.field.value}
+        onChangeText={name.field.onChange}
+        error={fieldMessage(name.fieldState.error?.message, GROUP_NAME_LENGTH)}
+        autoComplete='off'
+      />
+      <Field
+        multiline
+        ref={description.field.ref}
+        label={t('groups.description')}
+        hint={t('groups.descriptionHint')}
+        value={description.field.value}
+        onChangeText={description.field.onChange}
+        error={fieldMessage(description.fieldState.error?.message, GROUP_DESCRIPTION_LENGTH)}
+      />
+      <InterestsField
+        max={1}
+        label={t('groups.interest')}
+        hint={t('common.optional')}
+        value={interest.value ? [interest.value] : []}
+        onChange={([code]) => interest.onChange(code ?? null)}
+      />
+    </Page>
+  )
 }

@@ -1,8 +1,59 @@
+import { Button } from '@saathi/ui/button'
+import { EmptyState } from '@saathi/ui/empty-state'
+import { YStack } from '@saathi/ui/stacks'
+import Plus from 'lucide-react-native/icons/plus'
+import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { QueryState } from '../../components/query-state'
+import { useAppNavigation } from '../../navigation/hooks'
+import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
+import { GroupRow } from './group-row'
+import { InvitationRow } from './invitation-row'
+import { Section } from './section'
+import { useGroups } from './use-groups'
+import { WaitingBanner } from './waiting-banner'
 
 export function GroupsScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('navigation.Groups')} />
+  const navigation = useAppNavigation()
+  const query = useGroups()
+  const blocked = useBlockedUserIds()
+  const groups = query.data?.groups ?? []
+  const invitations =
+    query.data?.invitations.filter(({ inviter }) => !blocked.has(inviter.userId)) ?? []
+
+  const createButton = (
+    <Button label={t('groups.new')} icon={Plus} onPress={() => navigation.navigate('NewGroup')} />
+  )
+  const empty = (
+    <EmptyState icon={Users} title={t('groups.empty')} message={t('groups.emptyHint')}>
+      {createButton}
+    </EmptyState>
+  )
+  const lists = (
+    <>
+      <Section title={t('groups.invitations')}>
+        {invitations.map((invitation) => (
+          <InvitationRow key={invitation.groupId} invitation={invitation} />
+        ))}
+      </Section>
+      <Section title={t('groups.mine')}>
+        {groups.map((group) => (
+          <GroupRow key={group.id} group={group} />
+        ))}
+      </Section>
+      <YStack paddingHorizontal='lg'>{createButton}</YStack>
+    </>
+  )
+
+  return (
+    <Page title={t('groups.title')} body='flush'>
+      <WaitingBanner />
+      <QueryState query={query}>
+        {() => (groups.length + invitations.length === 0 ? empty : lists)}
+      </QueryState>
+    </Page>
+  )
 }

@@ -1,0 +1,32 @@
+import type { Group } from '@saathi/core/groups/schemas'
+import LogOut from 'lucide-react-native/icons/log-out'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAppNavigation } from '../../navigation/hooks'
+import { useMe } from '../../stores/session'
+import { RemovalButton } from './removal-button'
+
+export function LeaveButton({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  const me = useMe()
+  const { name } = group
+  const standing = group.ownerId === me.id ? 'owner' : 'member'
+  const words = {
+    label: t('groups.leave'),
+    question: t('groups.leaveQuestion', { name }),
+    warning: t(`groups.leaveWarning.${group.memberCount === 1 ? 'last' : standing}`),
+    done: t('groups.left', { name }),
+  }
+
+  return (
+    <RemovalButton
+      groupId={group.id}
+      userId={me.id}
+      icon={LogOut}
+      words={words}
+      // Its chat, which may lie under this screen, is gone too.
+      onRemoved={() => navigation.popToTop()}
+    />
+  )
+}
