@@ -1,8 +1,83 @@
+import { APP_NAME } from '@saathi/core/brand'
+import { Button } from '@saathi/ui/button'
+import { FieldError } from '@saathi/ui/field-error'
+import { Text } from '@saathi/ui/text'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { useLanguage } from '../../provider/i18n/language'
+import { errorMessage } from '../../utils/errors'
+import { UploadProgress } from '../photos/upload-progress'
+import { CommunityRules } from '../profile-fields/community-rules'
+import { WardForm } from '../wards/ward-form'
+import { OptionsButton } from './options-button'
+import { Preview } from './preview'
+import { QUESTIONS } from './questions'
+import { StepBar } from './step-bar'
+import { OPTIONAL_STEPS } from './steps'
+import { useDraftWards } from './use-draft-wards'
+import { type Onboarding, useOnboarding } from './use-onboarding'
+import { WardList } from './ward-list'
+
+const BODIES = { ...QUESTIONS, wards: WardList, preview: Preview, rules: CommunityRules }
+
+function Footer({ step, draft, uploaded, failure, ...onboarding }: Onboarding): ReactNode {
+  const { t } = useTranslation()
+
+  function label(): string {
+    if (step === 'rules') return t('onboarding.join')
+    if (onboarding.isCorrecting) return t('onboarding.backToPreview')
+    return OPTIONAL_STEPS[step]?.(draft) === false ? t('onboarding.skip') : t('common.next')
+  }
+
+  return (
+    <>
+      <FieldError message={failure ? errorMessage(failure) : undefined} />
+      {uploaded !== undefined && <UploadProgress fraction={uploaded} />}
+      <Button label={label()} isBusy={onboarding.isSending} onPress={onboarding.next} />
+    </>
+  )
+}
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const app = APP_NAME[useLanguage()]
+  const onboarding = useOnboarding()
+  const wards = useDraftWards(onboarding.form)
+  const { step, steps } = onboarding
+  const count = { number: steps.indexOf(step) + 1, total: steps.length }
+  const Body = BODIES[step]
+  const frame = {
+    subtitle: t(step in OPTIONAL_STEPS ? 'onboarding.optionalStep' : 'onboarding.step', count),
+    banner: <StepBar steps={steps} done={count.number} />,
+    trailing: <OptionsButton />,
+  }
+
+  if (wards.opened) {
+    const { clientId, form } = wards.opened
+    return (
+      <Page {...frame} title={t('onboarding.wards.form')} focusKey={clientId} onBack={wards.close}>
+        <WardForm
+          key={clientId}
+          initial={form}
+          submitLabel={t('common.done')}
+          onChange={wards.change}
+          onSubmit={wards.close}
+        />
+      </Page>
+    )
+  }
+
+  return (
+    <Page
+      {...frame}
+      title={t(`onboarding.title.${step}`)}
+      focusKey={step}
+      onBack={onboarding.back}
+      footer={<Footer {...onboarding} />}
+    >
+      <Text tone='muted'>{t(`onboarding.intro.${step}`, { app })}</Text>
+      <Body key={step} {...onboarding} wards={wards} />
+    </Page>
+  )
 }

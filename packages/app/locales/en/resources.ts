@@ -1,1 +1,30 @@
-export const resources = {} as const
+export const resources = {
+  category: 'Topic',
+  all: 'All',
+  categories: {
+    education: 'Education',
+    employment: 'Jobs',
+    legal: 'Legal help',
+    health: 'Health',
+    community: 'Community',
+  },
+  helplines: 'Helplines',
+  purposes: {
+    emergency: 'Emergency',
+    fraud: 'Scams and fraud',
+    mental_health: 'Mental health',
+    legal: 'Legal help',
+  },
+  call: '{{purpose}}: {{number}}',
+  callSpoken: '{{purpose}}: call {{number}}. {{name}}.',
+  organizations: 'Organizations',
+  intro: 'Each one opens its own website. They are not part of {{app}}.',
+  count_one: '{{count}} organization',
+  count_other: '{{count}} organizations',
+  inHindi: 'Also in Hindi',
+  inSpanish: 'Also in Spanish',
+  emptyTitle: 'Nothing here',
+  empty: 'Choose another topic or country.',
+  cannotOpen: 'We could not open it. The address is {{address}}',
+  cannotCall: 'This device cannot make the call. Dial {{number}} on a phone.',
+} as const

@@ -1,3 +1,32 @@
 import type { Translation } from '../translation'
 
-export const resources: Translation<'resources'> = {}
+export const resources: Translation<'resources'> = {
+  category: 'विषय',
+  all: 'सभी',
+  categories: {
+    education: 'शिक्षा',
+    employment: 'रोज़गार',
+    legal: 'कानूनी मदद',
+    health: 'स्वास्थ्य',
+    community: 'समुदाय',
+  },
+  helplines: 'हेल्पलाइन',
+  purposes: {
+    emergency: 'आपातकाल',
+    fraud: 'ठगी और धोखाधड़ी',
+    mental_health: 'मानसिक स्वास्थ्य',
+    legal: 'कानूनी मदद',
+  },
+  call: '{{purpose}}: {{number}}',
+  callSpoken: '{{purpose}}: {{number}} पर कॉल करें। {{name}}।',
+  organizations: 'संस्थाएँ',
+  intro: 'हर संस्था की अपनी वेबसाइट खुलेगी। ये {{app}} का हिस्सा नहीं हैं।',
+  count_one: '{{count}} संस्था',
+  count_other: '{{count}} संस्थाएँ',
+  inHindi: 'हिंदी में भी',
+  inSpanish: 'स्पैनिश में भी',
+  emptyTitle: 'यहाँ कुछ नहीं है',
+  empty: 'कोई दूसरा विषय या देश चुनें।',
+  cannotOpen: 'यह खुल नहीं पाया। इसका पता है: {{address}}',
+  cannotCall: 'इस डिवाइस से कॉल नहीं हो सकती। किसी फ़ोन से {{number}} मिलाएँ।',
+}

@@ -3,7 +3,9 @@ import { CallOverlay } from '../../features/calls/call-overlay'
 import { useChatEngine } from '../../features/chat/engine/use-chat-engine'
 import { WarningNotice } from '../../features/moderation/warning-notice'
 import { useNotifications } from '../../features/notifications/use-notifications'
+import { finishInterruptedOnboarding } from '../../features/onboarding/finish-interrupted'
 import { RefusedWriteNotice } from '../../features/outbox/refused-notice'
+import { saveResourcesAhead } from '../../features/resources/query'
 import { followChanges } from './follow-changes'
 import { keepConnected } from './keep-connected'
 import { useFreshMe } from './use-fresh-me'
@@ -15,6 +17,8 @@ export function SignedInProvider({ children }: { children: ReactNode }): ReactNo
   useNotifications()
   useEffect(followChanges, [])
   useEffect(keepConnected, [])
+  useEffect(finishInterruptedOnboarding, [])
+  useEffect(saveResourcesAhead, [])
 
   return (
     <>

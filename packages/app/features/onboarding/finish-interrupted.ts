@@ -1,0 +1,19 @@
+import { accountStoresLoaded } from '../../stores/account-storage'
+import { forgetProgress, useSavedProgress } from './saved-progress'
+
+async function finish(): Promise<void> {
+  await accountStoresLoaded()
+  const { progress, wasSent } = useSavedProgress.getState()
+  if (!progress) return
+  if (wasSent) await (await import('./send')).sendRest(progress.draft)
+  forgetProgress()
+}
+
+/**
+ * A draft outlives onboarding when the app was closed while sending it, or when another device
+ * finished first. Its wards and photo are then sent, or it is erased.
+ */
+export function finishInterruptedOnboarding(): void {
+  // If the code cannot be fetched now, the draft stays for the next start.
+  finish().catch(() => undefined)
+}

@@ -1,0 +1,34 @@
+import { ageOn, todayIn } from '@saathi/core/profiles/age'
+import Cake from 'lucide-react-native/icons/cake'
+import Signature from 'lucide-react-native/icons/signature'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { DetailRow } from '../profiles/detail-row'
+import { ProfileView } from '../profiles/profile-view'
+import { draftSchema } from './draft'
+import type { Onboarding } from './use-onboarding'
+
+export function Preview({ draft, correct }: Onboarding): ReactNode {
+  const { t } = useTranslation()
+  const answers = draftSchema(draft).parse(draft)
+  const age = ageOn(answers.birthDate, todayIn(answers.country))
+  return (
+    <ProfileView
+      profile={{ ...answers, age, photoDescription: answers.photo.description }}
+      photoUri={answers.photo.uri}
+      areDisabilitiesPrivate={answers.hideDisabilities}
+      onEdit={correct}
+      ownDetails={
+        <>
+          <DetailRow part='name' icon={Signature} value={answers.displayName} onEdit={correct} />
+          <DetailRow
+            part='birth-date'
+            icon={Cake}
+            value={t('profiles.person.age', { age })}
+            onEdit={correct}
+          />
+        </>
+      }
+    />
+  )
+}

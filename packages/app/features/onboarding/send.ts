@@ -1,0 +1,64 @@
+import { createUserRoute, updateUserRoute } from '@saathi/core/profiles/routes'
+import type { User } from '@saathi/core/profiles/schemas'
+import { createWardRoute } from '@saathi/core/wards/routes'
+import { currentLanguage } from '../../provider/i18n/language'
+import { setMe } from '../../stores/session'
+import { ApiError, callApi } from '../../utils/api'
+import { hasErrorCode } from '../../utils/api-error'
+import { queueWrite } from '../outbox/writes'
+import { uploadPhoto } from '../photos/save-photo'
+import { wardFormSchema } from '../wards/ward-draft'
+import { type Answers, type Draft, draftSchema } from './draft'
+import { forgetProgress, useSavedProgress } from './saved-progress'
+
+type OnUpload = (fraction: number) => void
+
+async function sendUser({ place, photo: _photo, wards: _wards, ...rest }: Answers): Promise<User> {
+  const body = { ...rest, placeId: place.id, language: currentLanguage() }
+  const { wasSent } = useSavedProgress.getState()
+  useSavedProgress.setState({ wasSent: true })
+  const user = await callApi(createUserRoute, { body })
+  // Creating again changes nothing, and answers may have been changed since the first try.
+  return wasSent ? callApi(updateUserRoute, { params: { id: 'me' }, body }) : user
+}
+
+async function sendPhoto({ photo }: Answers, onUpload?: OnUpload): Promise<User | undefined> {
+  const { uri, description } = photo
+  if (uri === null) return undefined
+  return uploadPhoto({ uri, description }, onUpload).catch((error: unknown) => {
+    throw hasErrorCode(error, 'too_large')
+      ? new ApiError('invalid', { photo: 'photo_too_large' })
+      : error
+  })
+}
+
+/** Through the outbox, so a network that drops now delays them and loses none. */
+async function sendWards({ wards }: Answers): Promise<void> {
+  const writes = wards.map(({ clientId, form }) =>
+    queueWrite(createWardRoute, { body: { ...wardFormSchema.parse(form), clientId } }),
+  )
+  await Promise.all(writes).catch((error: unknown) => {
+    throw hasErrorCode(error, 'invalid', 'underage', 'ward_limit')
+      ? new ApiError('invalid', { wards: 'refused' })
+      : error
+  })
+}
+
+/** Every part is safe to send again. Naming the user leaves onboarding, so that comes last. */
+export async function sendAnswers(answers: Answers, onUpload: OnUpload): Promise<void> {
+  const user = await sendUser(answers)
+  const withPhoto = await sendPhoto(answers, onUpload)
+  await sendWards(answers)
+  forgetProgress()
+  setMe(withPhoto ?? user)
+}
+
+/** For a profile that was created just before the app was closed. */
+export async function sendRest(draft: Draft): Promise<void> {
+  const answers = draftSchema(draft).safeParse(draft).data
+  if (!answers) return
+  await Promise.allSettled([
+    sendWards(answers),
+    sendPhoto(answers).then((user) => user && setMe(user)),
+  ])
+}

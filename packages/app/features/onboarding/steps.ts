@@ -1,0 +1,67 @@
+import type { FieldErrors } from '@saathi/core/api/errors'
+import { type Draft, draftSchema } from './draft'
+
+/** The steps in order, with the answers that each takes. */
+export const STEP_FIELDS = {
+  'account-type': ['role'],
+  place: ['country', 'place'],
+  'birth-date': ['birthDate'],
+  name: ['displayName'],
+  gender: ['gender'],
+  'looking-for': ['lookingFor'],
+  interests: ['interests'],
+  disabilities: ['disabilities', 'hideDisabilities'],
+  wards: ['wards'],
+  talk: ['talkPreferences'],
+  bio: ['bio'],
+  photo: ['photo'],
+  location: ['geo'],
+  preview: [],
+  rules: [],
+} satisfies Record<string, (keyof Draft)[]>
+
+export type Step = keyof typeof STEP_FIELDS
+
+const STEPS = Object.keys(STEP_FIELDS) as Step[]
+
+/** The optional steps, each with whether it has been answered. */
+export const OPTIONAL_STEPS: Partial<Record<Step, (draft: Draft) => boolean>> = {
+  interests: ({ interests }) => interests.length > 0,
+  disabilities: ({ disabilities }) => disabilities.length > 0,
+  wards: ({ wards }) => wards.length > 0,
+  talk: ({ talkPreferences }) => talkPreferences.length > 0,
+  bio: ({ bio }) => bio.trim() !== '',
+  photo: ({ photo }) => photo.uri !== null,
+}
+
+export function stepsFor(role: Draft['role']): Step[] {
+  return STEPS.filter((step) => {
+    if (step === 'disabilities') return role === 'member' || role === null
+    return step !== 'wards' || role === 'caregiver'
+  })
+}
+
+function fieldsOf(step: Step): (keyof Draft)[] {
+  return STEP_FIELDS[step]
+}
+
+/** `wanted`, unless a step before it still needs an answer: then the first of those. */
+export function reachableStep(draft: Draft, wanted: Step): Step {
+  const issues = draftSchema(draft).safeParse(draft).error?.issues ?? []
+  const isOpen = (step: Step): boolean =>
+    fieldsOf(step).some((field) => issues.some(({ path }) => path[0] === field))
+  return stepsFor(draft.role).find((step) => step === wanted || isOpen(step)) ?? 'preview'
+}
+
+export type RefusedAnswer = { step: Step; field: keyof Draft; code: string }
+
+/** The earliest answer that the server refused, if it named one. */
+export function refusedAnswer(fields: FieldErrors): RefusedAnswer | undefined {
+  const codes: Partial<FieldErrors> = { place: fields.placeId, ...fields }
+  return STEPS.flatMap((step) =>
+    fieldsOf(step).flatMap((field) => {
+      const code = codes[field]
+      return code ? [{ step, field, code }] : []
+    }),
+  )[0]
+}

@@ -1,0 +1,38 @@
+import { MIN_AGE } from '@saathi/core/profiles/age'
+import { parseWholeNumber } from '@saathi/core/text/digits'
+import { EMPTY_DATE, readBirthDate } from '../profile-fields/typed-date'
+import type { Draft, DraftWard } from './draft'
+import type { Step } from './steps'
+
+export type Progress = { step: Step; draft: Draft }
+
+export type ProgressFilter = {
+  /** What may be written to the device: null erases what is there. */
+  storable: (progress: Progress) => Progress | null
+  /** The server found this draft's birth date too recent, as it can when a clock is wrong. */
+  refuse: (draft: Draft) => void
+}
+
+function mayBeAdult({ form }: DraftWard): boolean {
+  return (parseWholeNumber(form.age) ?? MIN_AGE) >= MIN_AGE
+}
+
+/**
+ * Nothing of someone under 18 is stored. From the moment such a date is typed, everything stays in
+ * memory until an adult's date replaces it. A half-typed date is never stored.
+ */
+export function createProgressFilter(): ProgressFilter {
+  let refusedDate: string | undefined
+  return {
+    refuse({ birthDate, country }) {
+      refusedDate = readBirthDate(birthDate, country).date
+    },
+    storable({ step, draft }) {
+      const { date, problem } = readBirthDate(draft.birthDate, draft.country)
+      if (problem === 'underage') refusedDate = date
+      if (refusedDate && (problem || date === refusedDate)) return null
+      const birthDate = problem ? EMPTY_DATE : draft.birthDate
+      return { step, draft: { ...draft, birthDate, wards: draft.wards.filter(mayBeAdult) } }
+    },
+  }
+}

@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { countrySchema } from '@saathi/core/places/countries'
+import { useMutation } from '@tanstack/react-query'
+import { getLocales } from 'expo-localization'
+import { useEffect, useState } from 'react'
+import { type UseFormReturn, useForm } from 'react-hook-form'
+import { ApiError } from '../../utils/api-error'
+import { type Answers, type Draft, draftSchema, emptyDraft } from './draft'
+import { useSavedProgress } from './saved-progress'
+import { sendAnswers } from './send'
+import { reachableStep, refusedAnswer, STEP_FIELDS, type Step, stepsFor } from './steps'
+import { createProgressFilter, type Progress } from './storable'
+
+export type OnboardingForm = UseFormReturn<Draft, unknown, Answers>
+
+export type Onboarding = {
+  form: OnboardingForm
+  draft: Draft
+  step: Step
+  steps: Step[]
+  /** The step was opened from the preview or by a refusal, and leads back to the preview. */
+  isCorrecting: boolean
+  next: () => void
+  back: (() => void) | undefined
+  correct: (step: Step) => void
+  isSending: boolean
+  /** How much of the photo has been sent, from 0 to 1. */
+  uploaded: number | undefined
+  /** A failure that belongs to no step. */
+  failure: unknown
+}
+
+function firstProgress(): Progress {
+  const saved = useSavedProgress.getState().progress
+  const country = countrySchema.catch('IN').parse(getLocales()[0]?.regionCode)
+  const draft = { ...emptyDraft(country), ...saved?.draft }
+  return { draft, step: reachableStep(draft, saved?.step ?? 'account-type') }
+}
+
+export function useOnboarding(): Onboarding {
+  const [first] = useState(firstProgress)
+  const [filter] = useState(createProgressFilter)
+  const [{ step, isCorrecting }, setPlace] = useState({ step: first.step, isCorrecting: false })
+  const [uploaded, setUploaded] = useState<number>()
+  const form = useForm<Draft, unknown, Answers>({
+    defaultValues: first.draft,
+    resolver: (values, ...rest) => zodResolver(draftSchema(values))(values, ...rest),
+  })
+  const draft = form.watch()
+  const steps = stepsFor(draft.role)
+  const at = steps.indexOf(step)
+
+  useEffect(() => {
+    const save = (): void =>
+      useSavedProgress.setState({ progress: filter.storable({ step, draft: form.getValues() }) })
+    save()
+    const changes = form.watch((_values, { name }) => {
+      if (name) form.clearErrors(name)
+      save()
+    })
+    return changes.unsubscribe
+  }, [form, filter, step])
+
+  const sending = useMutation({
+    mutationFn: (answers: Answers) => sendAnswers(answers, setUploaded),
+    onSettled: () => setUploaded(undefined),
+    onError(error) {
+      if (!(error instanceof ApiError)) return
+      const isUnderage = error.code === 'underage'
+      if (isUnderage) filter.refuse(form.getValues())
+      const refused = refusedAnswer(isUnderage ? { birthDate: 'underage' } : error.fields)
+      if (!refused) return
+      form.setError(refused.field, { message: refused.code })
+      correct(refused.step)
+    },
+  })
+
+  function open(wanted: Step, asCorrection: boolean): void {
+    sending.reset()
+    setPlace({ step: wanted, isCorrecting: asCorrection })
+  }
+
+  function correct(wanted: Step): void {
+    open(wanted, true)
+  }
+
+  async function next(): Promise<void> {
+    if (!(await form.trigger(STEP_FIELDS[step], { shouldFocus: true }))) return
+    const values = form.getValues()
+    // Another account type asks other questions, so that correction goes through the steps again.
+    const isShortcut = isCorrecting && step !== 'account-type'
+    const wanted = isShortcut ? 'preview' : (steps[at + 1] ?? step)
+    const reached = reachableStep(values, wanted)
+    if (reached === step) return sending.mutate(draftSchema(values).parse(values))
+    open(reached, isShortcut && reached !== 'preview')
+  }
+
+  const canReturn = isCorrecting && reachableStep(draft, 'preview') === 'preview'
+  const previous = canReturn ? 'preview' : steps[at - 1]
+
+  return {
+    form,
+    draft,
+    step,
+    steps,
+    isCorrecting: canReturn && step !== 'account-type',
+    next,
+    back: previous && (() => sending.isPending || open(previous, false)),
+    correct,
+    isSending: sending.isPending || sending.isSuccess,
+    uploaded,
+    failure: sending.error,
+  }
+}

@@ -1,0 +1,44 @@
+import type { Country } from '@saathi/core/places/countries'
+import { HELPLINES, type Helpline } from '@saathi/core/resources/helplines'
+import { FieldError } from '@saathi/ui/field-error'
+import { Heading } from '@saathi/ui/heading'
+import { Row } from '@saathi/ui/row'
+import { YStack } from '@saathi/ui/stacks'
+import Phone from 'lucide-react-native/icons/phone'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
+
+function HelplineRow({ name, number, purpose }: Helpline): ReactNode {
+  const { t } = useTranslation()
+  const [hasFailed, setHasFailed] = useState(false)
+  const words = { name, number, purpose: t(`resources.purposes.${purpose}`) }
+  // A screen reader would say 1930 as a year.
+  const digits = [...number.replaceAll('-', '')].join(' ')
+  return (
+    <>
+      <Row
+        isFlush
+        role='link'
+        icon={Phone}
+        title={t('resources.call', words)}
+        subtitle={name}
+        label={t('resources.callSpoken', { ...words, number: digits })}
+        onPress={() => Linking.openURL(`tel:${number}`).catch(() => setHasFailed(true))}
+      />
+      <FieldError message={hasFailed ? t('resources.cannotCall', words) : undefined} />
+    </>
+  )
+}
+
+export function Helplines({ country }: { country: Country }): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <YStack>
+      <Heading>{t('resources.helplines')}</Heading>
+      {HELPLINES.filter((helpline) => helpline.country === country).map((helpline) => (
+        <HelplineRow key={helpline.number} {...helpline} />
+      ))}
+    </YStack>
+  )
+}

@@ -1,0 +1,16 @@
+import { listResourcesRoute } from '@saathi/core/resources/routes'
+import { queryOptions } from '@tanstack/react-query'
+import { queryClient } from '../../provider/query/client'
+import { callApi } from '../../utils/api'
+
+/** The whole list, which is short, so that every filter also works offline. */
+export const resourcesQuery = queryOptions({
+  queryKey: ['resources'],
+  queryFn: async ({ signal }) => (await callApi(listResourcesRoute, { signal })).items,
+  staleTime: 24 * 60 * 60 * 1000,
+})
+
+/** Someone who first opens Resources with no network still finds them there. */
+export function saveResourcesAhead(): void {
+  void queryClient.prefetchQuery(resourcesQuery)
+}
