@@ -24,7 +24,9 @@ export function ResourceRow({ resource }: { resource: Resource }): ReactNode {
 
   // In a browser, the other site must get no handle on the app's window.
   const open = (): Promise<unknown> =>
-    openBrowserAsync(url, { windowFeatures: 'noopener,noreferrer' }).catch(() => setHasFailed(true))
+    openBrowserAsync(url, { windowFeatures: { noopener: true, noreferrer: true } }).catch(() =>
+      setHasFailed(true),
+    )
 
   return (
     <>
