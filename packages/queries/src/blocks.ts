@@ -1,7 +1,8 @@
 import type { PageQuery } from '@saathi/core/api/paging'
 import type { List } from '@saathi/core/api/schemas'
 import { blocks } from '@saathi/db/schema/blocks'
-import { and, eq, sql } from 'drizzle-orm'
+import { profiles } from '@saathi/db/schema/profiles'
+import { and, eq, isNotNull, sql } from 'drizzle-orm'
 import type { Db } from './db'
 import { readPage } from './paging'
 
@@ -16,6 +17,16 @@ export async function insertBlock(tx: Db, block: typeof blocks.$inferInsert): Pr
 export async function deleteBlock(db: Db, blockerId: string, blockedId: string): Promise<boolean> {
   const filter = and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId))
   return (await db.delete(blocks).where(filter).returning()).length > 0
+}
+
+/** A photo's address is all it takes to fetch it, so the one a blocked person holds has to end. */
+export async function movePhotos(tx: Db, userId: string): Promise<boolean> {
+  const moved = await tx
+    .update(profiles)
+    .set({ photoId: sql`gen_random_uuid()` })
+    .where(and(eq(profiles.userId, userId), isNotNull(profiles.photoId)))
+    .returning({ id: profiles.id })
+  return moved.length > 0
 }
 
 export function listBlocks(db: Db, blockerId: string, query: PageQuery): Promise<List<BlockedRow>> {

@@ -9,6 +9,7 @@ import {
 import { accounts } from '@saathi/db/schema/accounts'
 import { channelMembers, channels } from '@saathi/db/schema/channels'
 import { messages } from '@saathi/db/schema/messages'
+import { photos } from '@saathi/db/schema/photos'
 import { reports } from '@saathi/db/schema/reports'
 import { and, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm'
 import { isMember } from './access'
@@ -71,6 +72,11 @@ export async function copyLastMessages(
     text: row.text,
     createdAt: row.createdAt.toISOString(),
   }))
+}
+
+export async function findCardPhoto(db: Db, profileId: string): Promise<Buffer | undefined> {
+  const filter = eq(photos.profileId, profileId)
+  return (await db.select({ card: photos.card }).from(photos).where(filter))[0]?.card
 }
 
 type QueueFilter = { id?: string; state?: ReportState }

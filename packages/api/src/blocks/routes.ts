@@ -1,6 +1,6 @@
 import { blockRoute, listBlocksRoute, unblockRoute } from '@saathi/core/blocks/routes'
 import { lockAccounts } from '@saathi/queries/accounts'
-import { deleteBlock, insertBlock, listBlocks } from '@saathi/queries/blocks'
+import { deleteBlock, insertBlock, listBlocks, movePhotos } from '@saathi/queries/blocks'
 import { endConnectionsBetween } from '@saathi/queries/connections'
 import { isContact } from '@saathi/queries/contacts'
 import { voidInvitationsBetween } from '@saathi/queries/group-invitations'
@@ -8,6 +8,7 @@ import { findPerson, loadPeople } from '@saathi/queries/people'
 import { announceClosedChats, VISIBILITY_TOPICS } from '../connections/announce'
 import type { Context } from '../context'
 import { toPerson } from '../people/present'
+import { announceChange } from '../profiles/own'
 import { loadTarget } from './target'
 
 export function registerBlocks(context: Context): void {
@@ -22,15 +23,17 @@ export function registerBlocks(context: Context): void {
   serve(blockRoute, async ({ viewer: { id: blockerId }, body }) => {
     const { user, profile } = await loadTarget(db, blockerId, 'blockedId', body.blockedId)
     const blockedId = user.id
-    const ended = await db.transaction(async (tx) => {
+    const effects = await db.transaction(async (tx) => {
       await lockAccounts(tx, [blockerId, blockedId])
       if (!(await insertBlock(tx, { blockerId, blockedId, profileId: profile.id }))) return null
       await voidInvitationsBetween(tx, blockerId, blockedId)
-      return endConnectionsBetween(tx, blockerId, blockedId)
+      const ended = await endConnectionsBetween(tx, blockerId, blockedId)
+      return { ended, hasMovedPhotos: await movePhotos(tx, blockerId) }
     })
-    if (!ended) return
-    await announceClosedChats(context, ended)
+    if (!effects) return
+    await announceClosedChats(context, effects.ended)
     await tellBoth(blockerId, blockedId)
+    if (effects.hasMovedPhotos) await announceChange(context, blockerId)
   })
 
   serve(listBlocksRoute, async ({ viewer, query }) => {

@@ -1,12 +1,15 @@
 import { ageOn, todayIn } from '@saathi/core/profiles/age'
 import type { ProfileCopy } from '@saathi/core/reports/schemas'
+import type { Db } from '@saathi/queries/db'
 import type { PersonRow } from '@saathi/queries/people'
 import { PLACES } from '@saathi/queries/places'
+import { findCardPhoto } from '@saathi/queries/reports'
 import { isWard } from '../people/present'
 
 /** Only what other members could see: no birth date, no position, no private disabilities. */
-export function copyProfile(person: PersonRow): ProfileCopy {
+export async function copyProfile(db: Db, person: PersonRow): Promise<ProfileCopy> {
   const { profile, user } = person
+  const photo = await findCardPhoto(db, profile.id)
   return {
     displayName: profile.displayName,
     caregiverName: isWard(person) ? person.ownerName : null,
@@ -19,6 +22,7 @@ export function copyProfile(person: PersonRow): ProfileCopy {
     disabilities: profile.hideDisabilities ? [] : profile.disabilities,
     lookingFor: profile.lookingFor,
     bio: profile.bio,
+    photo: photo ? `data:image/webp;base64,${photo.toString('base64')}` : null,
     photoDescription: profile.photoDescription,
   }
 }

@@ -19,7 +19,7 @@ export function registerReports(context: Context): void {
         reporterId: viewer.id,
         targetUserId: target.user.id,
         targetProfileId: targetId,
-        profileCopy: copyProfile(target),
+        profileCopy: await copyProfile(db, target),
         messageCopies: await copyLastMessages(db, viewer.id, target.user.id),
       })
       hub.changed([viewer.id], 'search')

@@ -56,6 +56,8 @@ export const profileCopySchema = z.object({
   disabilities: z.array(z.enum(DISABILITIES)),
   lookingFor: z.enum(LOOKING_FOR),
   bio: z.string(),
+  /** The picture itself, as a data URL: the profile's own can be replaced after the report. */
+  photo: z.string().nullable(),
   photoDescription: z.string(),
 })
 export type ProfileCopy = z.infer<typeof profileCopySchema>
