@@ -1,14 +1,9 @@
-import { YStack } from '@saathi/ui/stacks'
 import type { ReactNode } from 'react'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
-import { LoadFailure } from './load-failure'
+import { ScreenFailure } from './load-failure'
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactNode {
-  return (
-    <YStack flex={1} backgroundColor='page'>
-      <LoadFailure error={error} onRetry={() => resetErrorBoundary()} />
-    </YStack>
-  )
+  return <ScreenFailure error={error} onRetry={() => resetErrorBoundary()} />
 }
 
 /** Keeps a fault in one screen from blanking the whole app. */

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { accountStoresLoaded } from '../stores/account-storage'
 import { onNetworkChange } from '../stores/network'
 import { ApiError } from '../utils/api-error'
-import { LoadFailure } from './load-failure'
+import { ScreenFailure } from './load-failure'
+
+const NO_ANSWER = new ApiError('no_answer')
 
 export type OnDemand = (() => ReactNode) & { preload: () => Promise<void> }
 
@@ -23,13 +25,10 @@ function Waiting({ load, onLoaded }: WaitingProps): ReactNode {
     )
   }, [hasFailed, load, onLoaded])
 
+  if (hasFailed) return <ScreenFailure error={NO_ANSWER} onRetry={() => setHasFailed(false)} />
   return (
     <YStack flex={1} backgroundColor='page'>
-      {hasFailed ? (
-        <LoadFailure error={new ApiError('no_answer')} onRetry={() => setHasFailed(false)} />
-      ) : (
-        <Loading label={t('common.loading')} />
-      )}
+      <Loading label={t('common.loading')} />
     </YStack>
   )
 }

@@ -50,6 +50,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
         value={field.value}
         onChangeText={field.onChange}
         onSubmitEditing={submit}
+        blurOnSubmit={false}
         error={fieldMessage(fieldState.error?.message) ?? errorMessage(signIn.error)}
         inputMode='numeric'
         autoComplete='one-time-code'

@@ -41,6 +41,7 @@ export function EmailStep({ firstEmail, onDone }: EmailStepProps): ReactNode {
         value={field.value}
         onChangeText={field.onChange}
         onSubmitEditing={submit}
+        blurOnSubmit={false}
         error={fieldMessage(fieldState.error?.message) ?? errorMessage(sendCode.error)}
         inputMode='email'
         autoComplete='email'

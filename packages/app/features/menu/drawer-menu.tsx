@@ -31,7 +31,8 @@ export function DrawerMenu({ isOpen, onClose }: DrawerMenuProps): ReactNode {
     label: t(`navigation.${name}`),
     onPress: () => {
       onClose()
-      navigationRef.navigate(name)
+      // Done in one step, the two would overwrite the browser's history entry for the tab.
+      requestAnimationFrame(() => navigationRef.navigate(name))
     },
   }))
   return (

@@ -6,15 +6,23 @@ import UsersRound from 'lucide-react-native/icons/users-round'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUnreadCount } from '../chat/engine/use-channels'
+import { useIncomingCount } from '../connections/use-connections'
 
 type MainTabBarProps = { activeName: string; onSelect: (name: string) => void }
 
 export function MainTabBar({ activeName, onSelect }: MainTabBarProps): ReactNode {
   const { t } = useTranslation()
+  const waiting = useIncomingCount()
   const unread = useUnreadCount()
   const tabs: Tab[] = [
     { key: 'Discover', label: t('navigation.Discover'), icon: Compass },
-    { key: 'Requests', label: t('navigation.Requests'), icon: UserRoundPlus },
+    {
+      key: 'Requests',
+      label: t('navigation.Requests'),
+      icon: UserRoundPlus,
+      count: waiting,
+      spokenLabel: waiting > 0 ? t('navigation.requestsWaiting', { count: waiting }) : undefined,
+    },
     {
       key: 'Chats',
       label: t('navigation.Chats'),

@@ -3,31 +3,42 @@ import { AppState } from 'react-native'
 import { navigationRef } from '../../navigation/ref'
 import { openChannelId } from '../chat/engine/open-channel'
 import type { Notice } from './notifier-types'
-import type { PushMessage } from './push-gateway'
+import type { Alert } from './push-gateway'
 
-const REQUESTS_TAG = 'requests'
+// A notice's tag is its chat's id, or else its kind.
+export const CALL_TAG = 'call'
+const REQUEST_TAG = 'request'
 
 /** In front, a call rings by itself, and the open chat shows its own messages. */
-export function isSeenAlready(message: PushMessage): boolean {
-  if (AppState.currentState !== 'active' || message.kind === 'request') return false
-  return message.kind === 'call' || message.channelId === openChannelId()
+export function isSeenAlready(alert: Alert): boolean {
+  if (AppState.currentState !== 'active' || alert.kind === 'request') return false
+  return alert.kind === 'call' || alert.channelId === openChannelId()
 }
 
-/** A chat has one notice at a time, so "Missed call" takes the place of "Incoming call". */
-export function toNotice(message: PushMessage): Notice {
+export function toNotice(alert: Alert): Notice {
   return {
-    tag: message.kind === 'request' ? REQUESTS_TAG : message.channelId,
-    title: message.name,
-    body: t(`notifications.${message.kind}`),
+    tag: 'channelId' in alert ? alert.channelId : alert.kind,
+    title: alert.name,
+    body: t(`notifications.${alert.kind}`),
   }
 }
 
 export function openScreenOf(tag: string): void {
+  // A ringing call covers whichever screen the app comes back to.
+  if (tag === CALL_TAG) return
   if (!navigationRef.isReady()) {
-    const stopWaiting = navigationRef.addListener('ready', () => {
+    const stopWaiting = navigationRef.addListener('state', () => {
       stopWaiting()
       openScreenOf(tag)
     })
-  } else if (tag === REQUESTS_TAG) navigationRef.navigate('Requests')
+  } else if (tag === REQUEST_TAG) navigationRef.navigate('Requests')
   else navigationRef.navigate('Conversation', { channelId: tag })
+}
+
+/** Hears the tag of each chat that is opened, whose notice has then done its job. */
+export function onChatOpened(listener: (tag: string) => void): () => void {
+  return navigationRef.addListener('state', () => {
+    const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
+    if (route?.name === 'Conversation') listener(route.params.channelId)
+  })
 }

@@ -10,6 +10,7 @@ export type Notifier = {
   permission(): Promise<Permission>
   askPermission(): Promise<Permission>
   show(notice: Notice): Promise<void>
+  dismiss(tag: string): Promise<void>
   dismissAll(): Promise<void>
   onPress(listener: (tag: string) => void): () => void
 }

@@ -42,6 +42,7 @@ export const notifier: Notifier = {
       trigger: { channelId: CHANNEL_ID },
     })
   },
+  dismiss: (tag) => Notifications.dismissNotificationAsync(tag),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onPress(listener) {
     function take(response: Notifications.NotificationResponse | null): void {

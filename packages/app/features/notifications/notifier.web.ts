@@ -27,6 +27,9 @@ export const notifier: Notifier = {
       for (const listener of pressListeners) listener(tag)
     })
   },
+  async dismiss(tag) {
+    shown.get(tag)?.close()
+  },
   async dismissAll() {
     for (const notification of shown.values()) notification.close()
     shown.clear()

@@ -1,8 +1,11 @@
 /** What the user should hear of. It never holds a message's text, which may name a disability. */
-export type PushMessage = { userId: string; name: string } & (
-  | { kind: 'message' | 'missedCall' | 'call' | 'accepted'; channelId: string }
+export type Alert = { userId: string; name: string } & (
+  | { kind: 'message' | 'missedCall' | 'accepted'; channelId: string }
   | { kind: 'request' }
+  | { kind: 'call' }
 )
+
+export type PushMessage = Alert | { kind: 'ringStopped' }
 
 /** The seam for a push service. The one that ships needs no vendor: see `createSocketGateway`. */
 export type PushGateway = {

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react'
 import { usePreferences } from '../../stores/preferences'
 import { useMe } from '../../stores/session'
-import { isSeenAlready, openScreenOf, toNotice } from './notices'
+import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
+import { CALL_TAG, isSeenAlready, onChatOpened, openScreenOf, toNotice } from './notices'
 import { notifier } from './notifier'
 import type { PushMessage } from './push-gateway'
 import { createSocketGateway } from './socket-gateway'
@@ -18,9 +19,11 @@ async function askOnce(): Promise<void> {
 export function useNotifications(): void {
   const accountId = useMe().id
   const isOn = usePreferences((preferences) => preferences.hasNotifications)
+  const blockedUserIds = useBlockedUserIds()
 
   const notify = useEffectEvent(async (message: PushMessage) => {
-    if (isSeenAlready(message)) return
+    if (message.kind === 'ringStopped') return notifier.dismiss(CALL_TAG)
+    if (isSeenAlready(message) || blockedUserIds.has(message.userId)) return
     if ((await notifier.permission()) === 'granted') await notifier.show(toNotice(message))
   })
 
@@ -29,10 +32,12 @@ export function useNotifications(): void {
     const gateway = createSocketGateway()
     const stopNotifying = gateway.onMessage((message) => void notify(message).catch(ignore))
     const stopOpening = notifier.onPress(openScreenOf)
+    const stopDismissing = onChatOpened((tag) => void notifier.dismiss(tag).catch(ignore))
     gateway.register(accountId).then(askOnce).catch(ignore)
     return () => {
       stopNotifying()
       stopOpening()
+      stopDismissing()
       gateway.unregister().catch(ignore)
       notifier.dismissAll().catch(ignore)
     }

@@ -2,7 +2,7 @@ export const settings = {
   language: 'Language',
   theme: {
     label: 'Theme',
-    system: 'Same as my device',
+    system: 'Automatic',
     light: 'Light',
     dark: 'Dark',
   },

@@ -4,7 +4,7 @@ export const settings: Translation<'settings'> = {
   language: 'भाषा',
   theme: {
     label: 'थीम',
-    system: 'मेरे डिवाइस जैसी',
+    system: 'अपने आप',
     light: 'हल्की',
     dark: 'गहरी',
   },
