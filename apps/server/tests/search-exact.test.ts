@@ -47,16 +47,14 @@ beforeAll(async () => {
       ...blocked.map(({ own, other }) => ({ blockerId: own, blockedId: other })),
       ...blockedBy.map(({ own, other }) => ({ blockerId: other, blockedId: own })),
     ])
-  await server.db
-    .insert(reports)
-    .values(
-      reported.map(({ own, other }) => ({
-        reporterId: own,
-        targetUserId: other,
-        targetProfileId: other,
-        reason: 'spam',
-      })),
-    )
+  await server.db.insert(reports).values(
+    reported.map(({ own, other }) => ({
+      reporterId: own,
+      targetUserId: other,
+      targetProfileId: other,
+      reason: 'spam',
+    })),
+  )
   await rebuildFindable(server.db)
   engine = createSearchEngine(server.db)
 })

@@ -15,6 +15,9 @@ import { type Delivery, sessionRoom, userRoom } from './hub'
 
 /** A larger frame closes the socket. */
 export const FRAME_LIMIT_BYTES = 256 * 1024
+/** Call signals are passed on unread, and writing out a deeply nested one would overflow the stack. */
+const NESTING_LIMIT = 16
+const GOODBYE_MS = 1000
 
 type Incoming = Record<string, (payload: unknown) => void>
 type BetweenServers = { deliveries: (deliveries: Delivery[]) => void }
@@ -43,6 +46,24 @@ export function createSocketServer(server: HttpServer, adapter?: AdapterFactory)
   })
 }
 
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return false
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner))
+}
+
+/**
+ * Closes the transports, not the sockets, which is what makes clients reconnect by themselves.
+ * Each first sends what it has queued; one whose client has gone silent is cut.
+ */
+async function closeConnections(io: SocketServer): Promise<void> {
+  const closing = [...io.sockets.sockets.values()].map(({ conn, request }) => {
+    setTimeout(() => request.socket.destroy(), GOODBYE_MS).unref()
+    return new Promise((resolve) => conn.once('close', resolve).close())
+  })
+  await Promise.all(closing)
+  io.engine.close()
+}
+
 /** Signs sockets in, checks each event against its schema and hands it to its feature. */
 export function handleSockets(
   io: SocketServer,
@@ -56,6 +77,8 @@ export function handleSockets(
     const entry = handlers.get(event)
     try {
       if (!entry) throw new Refusal('not_found')
+      if (isDeeperThan(NESTING_LIMIT, payload))
+        throw new Refusal('invalid', { payload: 'too_long' })
       const parsed = clientEvents[event as ClientEventName].safeParse(payload)
       if (!parsed.success) throw new Refusal('invalid', toFieldErrors(parsed.error, 'payload'))
       await entry.handler(parsed.data as never, socket)
@@ -96,11 +119,10 @@ export function handleSockets(
 
   return {
     on: (event, handler, refuse) => void handlers.set(event, { handler, refuse }),
-    // Closing the transport, not the socket, is what makes a client reconnect by itself.
     drain: async () => {
       isDraining = true
       await Promise.all(inFlight)
-      io.engine.close()
+      await closeConnections(io)
       await io.sockets.adapter.close()
     },
   }

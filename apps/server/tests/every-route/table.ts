@@ -1,0 +1,164 @@
+import type { Json } from '../support/client'
+import { newEmail, ONBOARDING } from '../support/people'
+import { WARD } from '../support/safety'
+import { photoForm } from './world'
+
+export const OUTSIDERS = ['nobody', 'halfOnboarded', 'suspended', 'stranger', 'blocked', 'abroad']
+
+export type Row = {
+  /** What each of the outsiders gets, in their order. */
+  statuses: number[]
+  /** Someone with the right to make this call, and what they get: proof that the call is sound. */
+  insider: [who: string, status: number]
+  params?: Json
+  query?: Json
+  body?: Json
+}
+
+const anyone = (status: number): number[] => OUTSIDERS.map(() => status)
+const users = (stranger: number, blocked = stranger, abroad = stranger): number[] => [
+  401,
+  403,
+  403,
+  stranger,
+  blocked,
+  abroad,
+]
+
+/** A call to every route, about the world's owner. Calls that use something up come last. */
+export async function routeTable(ids: Json): Promise<Record<string, Row>> {
+  const open = (status: number, call = {}): Row => ({
+    statuses: anyone(status),
+    insider: ['owner', status],
+    ...call,
+  })
+  const own = (status = 200, call = {}): Row => ({
+    statuses: users(status),
+    insider: ['owner', status],
+    ...call,
+  })
+  const hidden = (id: string, insider: Row['insider'], call = {}): Row => ({
+    statuses: users(404),
+    insider,
+    params: { id },
+    ...call,
+  })
+  const moderated = (status: number, call = {}): Row => ({
+    statuses: users(403),
+    insider: ['moderator', status],
+    ...call,
+  })
+  const ownerOnly = (status: number, call = {}): Row =>
+    hidden(ids.owner, ['owner', status], { statuses: users(403), ...call })
+  const credential = { id: 'AA', rawId: 'AA', type: 'public-key' }
+
+  return {
+    'GET /health': open(200),
+    'GET /server': open(200),
+    'GET /places': open(200, { query: { country: 'IN', q: 'pune' } }),
+    'GET /photos/:id/:size': open(200, { params: { id: ids.photo, size: 'card' } }),
+    'POST /auth/start': {
+      statuses: [202, 202, 202, 202, 202, 429],
+      insider: ['owner', 429],
+      body: { email: newEmail() },
+    },
+    'POST /auth/verify': open(400, { body: { email: newEmail(), code: '123456' } }),
+    'POST /auth/refresh': open(401, { body: { refreshToken: 'unknown' } }),
+    'POST /auth/sign-out': open(204, { body: { refreshToken: 'unknown' } }),
+    'POST /auth/passkey/options': open(200),
+    'POST /auth/passkey': open(401, {
+      body: {
+        ...credential,
+        response: { clientDataJSON: 'AA', authenticatorData: 'AA', signature: 'AA' },
+      },
+    }),
+    'GET /resources': own(200, { statuses: [401, 200, 403, 200, 200, 200] }),
+
+    'GET /users/me': own(),
+    'GET /users/me/export': own(),
+    'GET /users/search': own(200, { query: { distanceKm: '25' } }),
+    'GET /users/:id': hidden(ids.owner, ['buddy', 200], { statuses: users(200, 404, 404) }),
+    'GET /wards': own(),
+    'GET /connections': own(),
+    'GET /blocks': own(),
+    'GET /channels': own(),
+    'GET /channels/:id': hidden(ids.channel, ['owner', 200]),
+    'GET /channels/:id/messages': hidden(ids.channel, ['owner', 200]),
+    'GET /groups': own(),
+    'GET /groups/invitations': own(200, { insider: ['invited', 200] }),
+    'GET /groups/:id': hidden(ids.group, ['owner', 200]),
+    'GET /groups/:id/invitees': hidden(ids.group, ['owner', 200]),
+    'GET /calls/media': own(),
+    'GET /passkeys': own(),
+    'GET /warnings': own(),
+    'GET /moderation/reports': moderated(200),
+
+    'PATCH /users/:id': ownerOnly(200, { body: { bio: 'Changed' } }),
+    'PUT /users/:id/photo': ownerOnly(200, { body: await photoForm() }),
+    'POST /users/me/restore': own(),
+    'POST /wards': own(201, {
+      statuses: users(403),
+      body: { ...WARD, displayName: 'Another Ward' },
+    }),
+    'PATCH /wards/:id': hidden(ids.ward, ['owner', 200], { body: { bio: 'Changed' } }),
+    'POST /passkeys/options': own(),
+    'POST /passkeys': own(400, {
+      body: { ...credential, response: { clientDataJSON: 'AA', attestationObject: 'AA' } },
+    }),
+    'POST /groups': own(201, { body: { name: 'Another Group', description: '' } }),
+    'POST /groups/:id/invitations': hidden(ids.group, ['owner', 204], {
+      body: { userId: ids.invited },
+    }),
+    'POST /groups/:id/members': hidden(ids.group, ['invited', 200]),
+    'POST /calls/:id/confirmation': hidden(ids.call, ['buddy', 204]),
+    'POST /warnings/:id/acknowledgement': hidden(ids.warning, ['owner', 204]),
+    'PATCH /connections/:id': hidden(ids.request, ['owner', 200], { body: { state: 'accepted' } }),
+    'POST /connections': {
+      statuses: users(200, 404, 404),
+      insider: ['moderator', 200],
+      body: { toId: ids.owner },
+    },
+    'POST /reports': {
+      statuses: users(201, 201, 404),
+      insider: ['buddy', 201],
+      body: { targetId: ids.owner, reason: 'spam' },
+    },
+    'PATCH /moderation/reports/:id': moderated(200, {
+      params: { id: ids.report },
+      body: { state: 'dismissed' },
+    }),
+
+    'DELETE /groups/:id/invitations/me': own(204, { params: { id: ids.group } }),
+    'DELETE /groups/:id/members/:userId': hidden(ids.group, ['owner', 204], {
+      params: { id: ids.group, userId: ids.buddy },
+    }),
+    'DELETE /passkeys/:id': own(204, { params: { id: ids.passkey } }),
+    'DELETE /wards/:id': hidden(ids.ward, ['owner', 204]),
+    'DELETE /users/:id/photo': ownerOnly(200),
+    'POST /blocks': {
+      statuses: users(204, 204, 404),
+      insider: ['buddy', 204],
+      body: { blockedId: ids.owner },
+    },
+    'DELETE /blocks/:blockedId': own(204, { params: { blockedId: ids.blocked } }),
+    'DELETE /moderation/suspensions/:id': moderated(204, { params: { id: ids.pardoned } }),
+    'DELETE /users/:id': ownerOnly(204),
+    'POST /users': {
+      statuses: [401, 201, 403, 201, 201, 201],
+      insider: ['buddy', 201],
+      body: ONBOARDING,
+    },
+  }
+}
+
+/** The method and the address of a row's call. */
+export function toCall(
+  key: string,
+  { params, query }: Pick<Row, 'params' | 'query'>,
+): [string, string] {
+  const [method = '', pattern = ''] = key.split(' ')
+  const path = pattern.replace(/:(\w+)/g, (_, name) =>
+    encodeURIComponent(Buffer.from(String(params[name])).toString()),
+  )
+  return [method, query ? `${path}?${new URLSearchParams(query)}` : path]
+}

@@ -1,0 +1,73 @@
+import { beforeAll, expect, it } from 'vitest'
+import { OUTSIDERS, routeTable, toCall } from './every-route/table'
+import { buildWorld, PRIVATE } from './every-route/world'
+import { useServer } from './support/server'
+
+const server = useServer()
+const walk = { table: {}, answers: [], events: [] }
+
+beforeAll(async () => {
+  const { people, ids } = await buildWorld(server)
+  walk.table = await routeTable(ids)
+  for (const who of ['owner', 'buddy', 'asker', 'invited', 'stranger', 'blocked']) {
+    const { socket } = await people[who].connect()
+    socket.onAny((key, body) => walk.events.push({ key, who, body }))
+  }
+  for (const [key, row] of Object.entries(walk.table)) {
+    for (const who of [...OUTSIDERS, row.insider[0]]) {
+      const { status, body } = await (people[who] ?? server.visitor).send(
+        ...toCall(key, row),
+        row.body,
+      )
+      walk.answers.push({ key, who, status, body })
+    }
+  }
+})
+
+it('has a row for every route', () => {
+  const served = server.routes.map(({ method, path }) => `${method} ${path}`)
+  expect(Object.keys(walk.table).sort()).toEqual(served.sort())
+})
+
+it('gives each outsider what the table says', () => {
+  const statusesOf = (key) =>
+    walk.answers.filter((answer) => answer.key === key).map(({ status }) => status)
+  const rows = Object.entries(walk.table)
+  expect(rows.map(([key]) => `${key} ${statusesOf(key)}`)).toEqual(
+    rows.map(([key, { statuses, insider }]) => `${key} ${[...statuses, insider[1]]}`),
+  )
+})
+
+it('says why it refuses an account that is not ready or is suspended', () => {
+  const codesOf = (who) =>
+    new Set(
+      walk.answers
+        .filter((answer) => answer.who === who && answer.status === 403)
+        .map(({ body }) => body.error.code),
+    )
+  expect(codesOf('halfOnboarded')).toEqual(new Set(['onboarding_required']))
+  expect(codesOf('suspended')).toEqual(new Set(['suspended']))
+})
+
+it("never gives an email address, a position, or another person's birth date or private disability", () => {
+  const { birthDate, disability } = PRIVATE
+  const neverGiven =
+    /[\w-]+@example\.org|\b(18\.57|73\.91|1857|7391)\b(?![-\w])|"(geo|lat|lng|latCell|lngCell|activeOn)"/
+  const ownOnly = new RegExp(`${birthDate}|${disability}`)
+  const isAboutSelf = ({ key, who, body }) =>
+    (body.birthDate !== undefined || key === 'GET /users/me/export') &&
+    ['owner', 'buddy'].includes(who)
+
+  // The gazetteer's city centres are public.
+  const answers = walk.answers.filter(({ key }) => key !== 'GET /places')
+  const leaks = [...answers, ...walk.events].flatMap((answer) => {
+    // The one address that is given out is the operator's.
+    const text = JSON.stringify(answer.body)
+      .replace('hello@example.org', '')
+      .replace(/[0-9a-f-]{36}/g, '')
+    const found = text.match(neverGiven) ?? (isAboutSelf(answer) ? null : text.match(ownOnly))
+    return found ? [`${answer.key} gave ${answer.who} ${found[0]}`] : []
+  })
+  expect(leaks).toEqual([])
+  expect(walk.events.length).toBeGreaterThan(10)
+})
