@@ -12,6 +12,8 @@ export function createPool(url: string, max: number): pg.Pool {
     max,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // Compiling a query can take half a second, and ours run in milliseconds.
+    onConnect: (client) => client.query('set jit = off'),
   })
   // A dropped connection fails the query that uses it. Unheard, it would also end the process.
   const ignore = (): void => {}

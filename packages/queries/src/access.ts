@@ -8,16 +8,21 @@ function condition(inner: SQL): SQL<boolean> {
   return sql<boolean>`(${inner})`
 }
 
+/** Without the offset, the planner may read a whole table to answer for a handful of rows. */
+function exists(query: SQL): SQL<boolean> {
+  return condition(sql`exists (${query} offset 0)`)
+}
+
 export function isBlockedEitherWay(userId: IdSource, otherId: IdSource): SQL<boolean> {
-  return condition(sql`
-    exists (select from blocks b where b.blocker_id = ${userId} and b.blocked_id = ${otherId})
-    or exists (select from blocks b where b.blocker_id = ${otherId} and b.blocked_id = ${userId})`)
+  const blocks = (blockerId: IdSource, blockedId: IdSource): SQL =>
+    exists(
+      sql`select from blocks b where b.blocker_id = ${blockerId} and b.blocked_id = ${blockedId}`,
+    )
+  return condition(sql`${blocks(userId, otherId)} or ${blocks(otherId, userId)}`)
 }
 
 export function isActive(userId: IdSource): SQL<boolean> {
-  return condition(
-    sql`exists (select from accounts a where a.id = ${userId} and a.status = 'active')`,
-  )
+  return exists(sql`select from accounts a where a.id = ${userId} and a.status = 'active'`)
 }
 
 export function areBuddies(userId: IdSource, otherId: IdSource): SQL<boolean> {
@@ -64,18 +69,18 @@ export function hiddenFromSearch(viewerId: IdSource): SQL {
 
 /** A group's chat is always open; a direct one while its two sides are buddies in good standing. */
 export function isOpen(channelId: IdSource): SQL<boolean> {
-  return condition(sql`
-    exists (
-      select from connections k
-      where k.channel_id = ${channelId} and k.state = 'accepted'
-        and ${isActive(sql`k.from_user_id`)} and ${isActive(sql`k.to_user_id`)}
-        and not ${isBlockedEitherWay(sql`k.from_user_id`, sql`k.to_user_id`)})
-    or exists (select from groups g where g.channel_id = ${channelId})`)
+  const isFriendship = exists(sql`
+    select from connections k
+    where k.channel_id = ${channelId} and k.state = 'accepted'
+      and ${isActive(sql`k.from_user_id`)} and ${isActive(sql`k.to_user_id`)}
+      and not ${isBlockedEitherWay(sql`k.from_user_id`, sql`k.to_user_id`)}`)
+  const isGroup = exists(sql`select from groups g where g.channel_id = ${channelId}`)
+  return condition(sql`${isFriendship} or ${isGroup}`)
 }
 
 export function isMember(userId: IdSource, channelId: IdSource): SQL<boolean> {
-  return condition(sql`exists (
-    select from channel_members cm where cm.channel_id = ${channelId} and cm.user_id = ${userId})`)
+  return exists(sql`
+    select from channel_members cm where cm.channel_id = ${channelId} and cm.user_id = ${userId}`)
 }
 
 /** May this user write or call in that channel? */
