@@ -30,7 +30,7 @@ const pressLast = (page) =>
 
 /** Opens the app and waits until its socket has been accepted. */
 async function openConnected(openApp, as, permission) {
-  let accepted
+  let accepted: Promise<unknown>
   const page = await openApp({
     as,
     prepare: async (page) => {

@@ -38,7 +38,7 @@ export function openScreenOf(tag: string): void {
 /** Hears the tag of each chat that is opened, whose notice has then done its job. */
 export function onChatOpened(listener: (tag: string) => void): () => void {
   return navigationRef.addListener('state', () => {
-    const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined
-    if (route?.name === 'Conversation') listener(route.params.channelId)
+    const params = navigationRef.getCurrentRoute()?.params ?? {}
+    if ('channelId' in params) listener(String(params.channelId))
   })
 }
