@@ -5,6 +5,7 @@ import { listConnections } from '@saathi/queries/connections'
 import type { Db } from '@saathi/queries/db'
 import { listMessagesBy } from '@saathi/queries/deletion'
 import { listGroups } from '@saathi/queries/groups'
+import { listPasskeys } from '@saathi/queries/passkeys'
 import { findPerson, loadPeople } from '@saathi/queries/people'
 import { findPhoto } from '@saathi/queries/photos'
 import { listReportsBy } from '@saathi/queries/reports'
@@ -13,6 +14,7 @@ import { listWards } from '@saathi/queries/wards'
 import type { Viewer } from '../auth/authenticate'
 import { presentConnections } from '../connections/present'
 import type { Services } from '../context'
+import { toPasskey } from '../passkeys/routes'
 import { toPerson } from '../people/present'
 import { reloadUser } from '../profiles/load-user'
 import { toWard } from '../wards/present'
@@ -67,6 +69,7 @@ export async function exportData(services: Services, viewer: Viewer): Promise<Da
       startedAt: call.startedAt?.toISOString() ?? null,
       confirmedTheOther: call.callerId === id ? call.callerConfirmed : call.calleeConfirmed,
     })),
+    passkeys: (await listPasskeys(db, id)).map(toPasskey),
     messages: (await listMessagesBy(db, id)).map(withInstant),
   }
 }

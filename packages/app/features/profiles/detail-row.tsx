@@ -5,9 +5,15 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { OnEdit, ProfilePart } from './parts'
 
-type DetailRowProps = { part: ProfilePart; icon: IconSource; value: string; onEdit?: OnEdit }
+type DetailRowProps = {
+  part: ProfilePart
+  icon: IconSource
+  value: string
+  note?: string
+  onEdit?: OnEdit
+}
 
-export function DetailRow({ part, icon, value, onEdit }: DetailRowProps): ReactNode {
+export function DetailRow({ part, icon, value, note, onEdit }: DetailRowProps): ReactNode {
   const { t } = useTranslation()
   const name = t(`profiles.part.${part}`)
   return (
@@ -15,8 +21,8 @@ export function DetailRow({ part, icon, value, onEdit }: DetailRowProps): ReactN
       isFlush
       icon={icon}
       title={value}
-      subtitle={name}
-      label={`${onEdit ? t(`profiles.edit.${part}`) : name}: ${value}`}
+      subtitle={note ?? name}
+      label={`${onEdit ? t(`profiles.edit.${part}`) : name}: ${value}${note ? `. ${note}` : ''}`}
       trailing={onEdit && <Icon icon={Pencil} size={20} tone='muted' />}
       onPress={onEdit && (() => onEdit(part))}
     />

@@ -1,8 +1,43 @@
-import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Page } from '../../components/page'
+import type { ComponentType, ReactNode } from 'react'
+import { useParams } from '../../navigation/hooks'
+import { BirthDateEditor } from './edit/birth-date-editor'
+import { PhotoEditor } from './edit/photo-editor'
+import { PlaceEditor } from './edit/place-editor'
+import {
+  AccountTypeEditor,
+  BioEditor,
+  DisabilitiesEditor,
+  type EditorProps,
+  GenderEditor,
+  InterestsEditor,
+  LookingForEditor,
+  NameEditor,
+  TalkEditor,
+} from './edit/simple-editors'
+import { useEditedMe } from './edit-me'
+import { MyProfileScreen } from './my-profile-screen'
+import { PROFILE_PARTS, type ProfilePart } from './parts'
+
+const EDITORS: Record<ProfilePart, ComponentType<EditorProps>> = {
+  photo: PhotoEditor,
+  name: NameEditor,
+  'birth-date': BirthDateEditor,
+  gender: GenderEditor,
+  place: PlaceEditor,
+  'account-type': AccountTypeEditor,
+  'looking-for': LookingForEditor,
+  bio: BioEditor,
+  interests: InterestsEditor,
+  disabilities: DisabilitiesEditor,
+  talk: TalkEditor,
+}
 
 export function EditProfileScreen(): ReactNode {
-  const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const me = useEditedMe()
+  const params = useParams<'EditProfile'>()
+  const part = PROFILE_PARTS.find((each) => each === params.part)
+  // A typed address can name a part that does not exist, or that this account does not have.
+  if (!part || (part === 'disabilities' && me.accountType !== 'member')) return <MyProfileScreen />
+  const Editor = EDITORS[part]
+  return <Editor me={me} />
 }

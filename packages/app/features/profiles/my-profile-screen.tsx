@@ -1,8 +1,73 @@
+import { MAX_KM_FROM_CITY } from '@saathi/core/profiles/position'
+import { updateUserRoute } from '@saathi/core/profiles/routes'
+import { Banner } from '@saathi/ui/banner'
+import Cake from 'lucide-react-native/icons/cake'
+import CaseSensitive from 'lucide-react-native/icons/case-sensitive'
+import CirclePause from 'lucide-react-native/icons/circle-pause'
+import Clock from 'lucide-react-native/icons/clock'
+import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { useAppNavigation } from '../../navigation/hooks'
+import { useLanguage } from '../../provider/i18n/language'
+import { useIsOnline } from '../../stores/network'
+import { usePendingWrites } from '../outbox/writes'
+import { toTypedDate } from '../profile-fields/typed-date'
+import { useCodeLabels } from '../profile-fields/use-code-labels'
+import { BadgeNote } from './badge-note'
+import { BreakSwitch } from './break-switch'
+import { DetailRow } from './detail-row'
+import { useEditedMe } from './edit-me'
+import type { OnEdit } from './parts'
+import { ProfileView } from './profile-view'
+import { asOwn } from './shown-profile'
 
 export function MyProfileScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('navigation.MyProfile')} />
+  const navigation = useAppNavigation()
+  const me = useEditedMe()
+  const isOnline = useIsOnline()
+  const hasUnsentEdits = usePendingWrites(updateUserRoute).length > 0
+  const city = useCodeLabels().city(me.place)
+  const profile = asOwn({ ...me, role: me.accountType })
+  const birthDate = t(
+    `profiles.ownBirthDate.${me.country}`,
+    toTypedDate(me.birthDate, useLanguage()),
+  )
+  const edit: OnEdit = (part) => navigation.navigate('EditProfile', { part })
+
+  return (
+    <Page title={t('navigation.MyProfile')}>
+      {hasUnsentEdits && !isOnline && (
+        <Banner isSilent icon={Clock} message={t('profiles.form.queued')} />
+      )}
+      {me.paused && <Banner isSilent icon={CirclePause} message={t('profiles.break.active')} />}
+      {me.positionSource === 'too_far' && (
+        <Banner
+          icon={MapPin}
+          message={t('profileFields.location.far', { city, km: MAX_KM_FROM_CITY })}
+        />
+      )}
+      <ProfileView
+        profile={profile}
+        onEdit={edit}
+        areDisabilitiesPrivate={me.hideDisabilities}
+        actions={<BadgeNote isOwn profile={profile} />}
+        ownDetails={
+          <>
+            <DetailRow part='name' icon={CaseSensitive} value={me.displayName} onEdit={edit} />
+            <DetailRow
+              part='birth-date'
+              icon={Cake}
+              value={birthDate}
+              note={t('profiles.birthDateNote')}
+              onEdit={edit}
+            />
+          </>
+        }
+      />
+      <BreakSwitch />
+    </Page>
+  )
 }

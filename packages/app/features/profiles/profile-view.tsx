@@ -96,7 +96,7 @@ export function ProfileView(props: ProfileViewProps): ReactNode {
         <DetailRow
           part='account-type'
           icon={IdCard}
-          value={t(`profiles.role.${profile.role}`)}
+          value={labels.accountType(profile.role)}
           onEdit={onEdit}
         />
       </YStack>

@@ -1,8 +1,62 @@
+import { EmptyState } from '@saathi/ui/empty-state'
+import { Wrap } from '@saathi/ui/stacks'
+import UserRoundX from 'lucide-react-native/icons/user-round-x'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
+import { QueryState } from '../../components/query-state'
+import { useParams } from '../../navigation/hooks'
+import { useMe } from '../../stores/session'
+import { hasErrorCode } from '../../utils/api-error'
+import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
+import { ConnectionActions } from '../connections/connection-actions'
+import { SafetyActions } from '../safety/safety-actions'
+import { BadgeNote } from './badge-note'
+import { ProfileView } from './profile-view'
+import { asOwn } from './shown-profile'
+import { useProfile } from './use-profile'
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.loading')} />
+  const me = useMe()
+  const query = useProfile(useParams<'Profile'>().profileId)
+  const isBlocked = useBlockedUserIds().has(query.data?.userId ?? '')
+
+  if (isBlocked || hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Page title={t('profiles.title')} focusKey='gone'>
+        <EmptyState
+          icon={UserRoundX}
+          title={t(isBlocked ? 'profiles.blocked' : 'profiles.gone')}
+          message={t('profiles.goneHint')}
+        />
+      </Page>
+    )
+  }
+
+  return (
+    <Page title={query.data?.displayName ?? t('profiles.title')}>
+      <QueryState query={query}>
+        {(profile) =>
+          profile.userId === me.id ? (
+            <ProfileView isNameHidden profile={asOwn(profile)} />
+          ) : (
+            <ProfileView
+              isNameHidden
+              profile={profile}
+              actions={
+                <>
+                  <ConnectionActions profile={profile} />
+                  <Wrap justifyContent='center'>
+                    <SafetyActions isCompact person={profile} />
+                  </Wrap>
+                  <BadgeNote profile={profile} />
+                </>
+              }
+            />
+          )
+        }
+      </QueryState>
+    </Page>
+  )
 }

@@ -19,3 +19,8 @@ type Sometimes =
 
 /** A profile from the server, or as much of one as exists before it is saved. */
 export type ShownProfile = Pick<Profile, Always> & Partial<Pick<Profile, Sometimes>>
+
+/** A distance from oneself, and interests shared with oneself, mean nothing. */
+export function asOwn(profile: ShownProfile): ShownProfile {
+  return { ...profile, distanceBand: undefined, sharedInterests: [] }
+}

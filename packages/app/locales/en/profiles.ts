@@ -54,4 +54,53 @@ export const profiles = {
   addPhoto: 'Add a photo',
   otherInterests: 'Other interests',
   private: 'Private. Only you can see this.',
+  gone: 'This profile is not available',
+  goneHint: 'Go back to see other people.',
+  badge: {
+    verified:
+      'Verified means this person matched their photo on a video call. It tells you nothing else about them.',
+    unverified: 'Not verified. Buddies can check each other with a one-minute video call.',
+    managed: 'A parent or guardian runs this profile, and reads and writes its messages.',
+  },
+  ownBadge: {
+    verified: 'Verified means you matched your photo on a video call.',
+    unverified:
+      'You are not verified yet. To get the badge, start one-minute video calls with your buddies.',
+  },
+  ownBirthDate: {
+    IN: '{{day}} {{month}} {{year}}',
+    US: '{{month}} {{day}}, {{year}}',
+  },
+  birthDateNote: 'Others see only your age',
+  whoSeesBirthDate: 'Others see your age. They never see your date of birth.',
+  whoSeesDisabilities:
+    'People who open your profile see these, and can find you by them. You can keep them private.',
+  usesDevice: 'We have your rough location from before. It stays unless you choose again.',
+  placeLimit: 'To keep everyone safe, you can change your place {{times}} times a day.',
+  break: {
+    label: 'Take a break',
+    hint: 'No one finds you in Discover. Your buddies and chats stay.',
+    caregiverHint:
+      'No one finds you or the people you care for in Discover. Your buddies and chats stay.',
+    active: 'You are taking a break. No one finds you in Discover.',
+  },
+  warning: {
+    photo:
+      'Changing your photo removes your Verified badge. You can get it again with new video calls.',
+    birthDate:
+      'A new date of birth removes your Verified badge. You can get it again with new video calls.',
+    country:
+      'You will find people only in your new country. Requests that are waiting will be cancelled. Your buddies and groups stay.',
+    disabilities: 'Only members list disabilities. Yours will be removed from your profile.',
+  },
+  form: {
+    queued: 'Your change is waiting. We will send it when we can connect.',
+    warningTitle: 'Before you save',
+    saveAnyway: 'Yes, save',
+    leaveTitle: 'Leave without saving?',
+    leaveMessage: 'Your changes on this screen will be lost.',
+    leave: 'Leave without saving',
+    stay: 'Keep editing',
+  },
+  blocked: 'You blocked this person',
 } as const

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { instantSchema } from '../api/schemas'
 import { connectionSchema } from '../connections/schemas'
+import { passkeySchema } from '../passkeys/schemas'
 import { userSchema } from '../profiles/schemas'
 import { filedReportSchema } from '../reports/schemas'
 import { wardSchema } from '../wards/schemas'
@@ -23,6 +24,7 @@ export const dataExportSchema = z.object({
   verifications: z.array(
     z.object({ startedAt: instantSchema.nullable(), confirmedTheOther: z.boolean() }),
   ),
+  passkeys: z.array(passkeySchema),
   messages: z.array(
     z.object({
       channelId: z.string(),

@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import type { Country } from '@saathi/core/places/countries'
+import { Text } from '@saathi/ui/text'
+import type { ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { useLanguage } from '../../../provider/i18n/language'
+import { BirthDateField } from '../../profile-fields/birth-date-field'
+import { readBirthDate, type TypedDate, toTypedDate } from '../../profile-fields/typed-date'
+import { Controlled } from '../controlled'
+import { editMe } from '../edit-me'
+import { FormPage } from '../form-page'
+import type { EditorProps } from './simple-editors'
+
+function birthDateFormSchema(
+  country: Country,
+): z.ZodType<{ birthDate: string }, { birthDate: TypedDate }> {
+  const birthDate = z.custom<TypedDate>().transform((typed, context) => {
+    const reading = readBirthDate(typed, country)
+    if (reading.problem === undefined) return reading.date
+    context.addIssue(reading.problem)
+    return z.NEVER
+  })
+  return z.object({ birthDate })
+}
+
+export function BirthDateEditor({ me }: EditorProps): ReactNode {
+  const { t } = useTranslation()
+  const form = useForm({
+    defaultValues: { birthDate: toTypedDate(me.birthDate, useLanguage()) },
+    resolver: zodResolver(birthDateFormSchema(me.country)),
+  })
+
+  return (
+    <FormPage
+      title={t('profiles.part.birth-date')}
+      form={form}
+      save={editMe}
+      warningFor={({ birthDate }) =>
+        me.verified && birthDate !== me.birthDate && t('profiles.warning.birthDate')
+      }
+    >
+      <Text>{t('profiles.whoSeesBirthDate')}</Text>
+      <Controlled control={form.control} name='birthDate'>
+        {(field) => <BirthDateField {...field} country={me.country} />}
+      </Controlled>
+    </FormPage>
+  )
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { type UserChange, userChangeSchema } from '@saathi/core/profiles/schemas'
+import type { ComponentType, ReactNode } from 'react'
+import { FormProvider, useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import type { FieldProps } from '../../profile-fields/field-props'
+import { editMe } from '../edit-me'
+import { FormPage } from '../form-page'
+import type { ProfilePart } from '../parts'
+
+type FieldEditorProps = {
+  part: ProfilePart
+  /** The fields of this part as they are now. No others are sent. */
+  initial: UserChange
+  warningFor?: (change: UserChange) => string | false
+  children: ReactNode
+}
+
+/** Edits a part whose controls hold just what the server takes. */
+export function FieldEditor({ part, initial, warningFor, children }: FieldEditorProps): ReactNode {
+  const { t } = useTranslation()
+  const form = useForm<UserChange>({
+    defaultValues: initial,
+    resolver: zodResolver(userChangeSchema),
+  })
+  return (
+    <FormPage title={t(`profiles.part.${part}`)} form={form} save={editMe} warningFor={warningFor}>
+      <FormProvider {...form}>{children}</FormProvider>
+    </FormPage>
+  )
+}
+
+type EditedFieldProps<Name extends keyof UserChange> = {
+  name: Name
+  as: ComponentType<FieldProps<NonNullable<UserChange[Name]>>>
+}
+
+export function EditedField<Name extends keyof UserChange>({
+  name,
+  as: Field,
+}: EditedFieldProps<Name>): ReactNode {
+  const { field, fieldState } = useController({ name })
+  return <Field isLabelHidden {...field} error={fieldState.error?.message} />
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { removePhotoRoute } from '@saathi/core/photos/routes'
+import { photoDescriptionSchema } from '@saathi/core/profiles/fields'
+import { type ReactNode, useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { setMe } from '../../../stores/session'
+import { ApiError, assetUrl, callApi } from '../../../utils/api'
+import { PhotoField } from '../../photos/photo-field'
+import { type PhotoDraft, uploadPhoto } from '../../photos/save-photo'
+import { UploadProgress } from '../../photos/upload-progress'
+import { editMe, type Saved } from '../edit-me'
+import { FormPage } from '../form-page'
+import type { EditorProps } from './simple-editors'
+
+const photoFormSchema = z.object({
+  photo: z.string().nullable(),
+  description: photoDescriptionSchema,
+})
+type PhotoValues = z.infer<typeof photoFormSchema>
+
+export function PhotoEditor({ me }: EditorProps): ReactNode {
+  const { t } = useTranslation()
+  const [savedUri] = useState(me.largePhotoUrl && assetUrl(me.largePhotoUrl))
+  const [sent, setSent] = useState<number>()
+  const form = useForm({
+    defaultValues: { photo: savedUri, description: me.photoDescription },
+    resolver: zodResolver(photoFormSchema),
+  })
+  const [uri, description] = useWatch({ control: form.control, name: ['photo', 'description'] })
+  const { errors, isSubmitted } = form.formState
+
+  function change(draft: PhotoDraft): void {
+    const options = { shouldDirty: true, shouldValidate: isSubmitted }
+    form.setValue('photo', draft.uri, options)
+    form.setValue('description', draft.description, options)
+  }
+
+  async function save({ photo, description }: PhotoValues): Promise<Saved> {
+    if (photo === savedUri) return editMe({ photoDescription: description })
+    try {
+      setMe(
+        photo
+          ? await uploadPhoto({ uri: photo, description }, setSent)
+          : await callApi(removePhotoRoute, { params: { id: 'me' } }),
+      )
+      return { isQueued: false }
+    } catch (error) {
+      if (error instanceof ApiError && error.fields.photo)
+        form.setValue('photo', savedUri, { shouldDirty: true })
+      throw error
+    } finally {
+      setSent(undefined)
+    }
+  }
+
+  return (
+    <FormPage
+      title={t('profiles.part.photo')}
+      form={form}
+      save={save}
+      warningFor={({ photo }) => me.verified && photo !== savedUri && t('profiles.warning.photo')}
+    >
+      {sent !== undefined && <UploadProgress fraction={sent} />}
+      <PhotoField
+        name={me.displayName}
+        value={{ uri, description }}
+        onChange={change}
+        error={errors.photo?.message}
+        descriptionError={errors.description?.message}
+      />
+    </FormPage>
+  )
+}

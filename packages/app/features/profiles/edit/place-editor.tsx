@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { countrySchema } from '@saathi/core/places/countries'
+import { type Place, placeSchema, positionSchema } from '@saathi/core/places/schemas'
+import { PLACE_CHANGES_PER_DAY } from '@saathi/core/profiles/position'
+import { Text } from '@saathi/ui/text'
+import type { ReactNode } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { CountryField } from '../../profile-fields/choice-fields'
+import { CityField } from '../../profile-fields/city-field'
+import { LocationField } from '../../profile-fields/location-field'
+import { Controlled } from '../controlled'
+import { editMe } from '../edit-me'
+import { FormPage } from '../form-page'
+import type { EditorProps } from './simple-editors'
+
+const placeFormSchema = z.object({
+  country: countrySchema,
+  place: z.custom<Place | null>(Boolean, 'required').pipe(placeSchema),
+  geo: positionSchema.nullish(),
+})
+
+export function PlaceEditor({ me }: EditorProps): ReactNode {
+  const { t } = useTranslation()
+  // The server never gives a position back. Left unanswered, the one that it has stays.
+  const usesDevice = me.positionSource === 'device'
+  const form = useForm({
+    defaultValues: { country: me.country, place: me.place, geo: usesDevice ? undefined : null },
+    resolver: zodResolver(placeFormSchema),
+  })
+  const { control, setValue } = form
+  const [country, place, geo] = useWatch({ control, name: ['country', 'place', 'geo'] })
+
+  function choosePlace(chosen: Place | null): void {
+    setValue('place', chosen, { shouldDirty: true, shouldValidate: chosen !== null })
+    setValue('geo', usesDevice && chosen?.id === me.placeId ? undefined : null)
+  }
+
+  return (
+    <FormPage
+      title={t('profiles.part.place')}
+      form={form}
+      save={({ place, ...rest }) => editMe({ ...rest, placeId: place.id })}
+      warningFor={(values) => values.country !== me.country && t('profiles.warning.country')}
+    >
+      <Controlled control={control} name='country'>
+        {(field) => (
+          <CountryField
+            {...field}
+            onChange={(chosen) => {
+              field.onChange(chosen)
+              if (chosen !== country) choosePlace(null)
+            }}
+          />
+        )}
+      </Controlled>
+      <Controlled control={control} name='place'>
+        {(field) => <CityField key={country} {...field} country={country} onChange={choosePlace} />}
+      </Controlled>
+      {place && (
+        <LocationField
+          key={place.id}
+          place={place}
+          value={geo}
+          onChange={(position) => setValue('geo', position, { shouldDirty: true })}
+        />
+      )}
+      {place && geo === undefined && <Text>{t('profiles.usesDevice')}</Text>}
+      <Text size='small' tone='muted'>
+        {t('profiles.placeLimit', { times: PLACE_CHANGES_PER_DAY })}
+      </Text>
+    </FormPage>
+  )
+}

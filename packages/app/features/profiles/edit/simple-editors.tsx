@@ -1,0 +1,93 @@
+import type { User } from '@saathi/core/profiles/schemas'
+import { Text } from '@saathi/ui/text'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BioField } from '../../profile-fields/bio-field'
+import {
+  AccountTypeField,
+  GenderField,
+  LookingForField,
+  TalkPreferencesField,
+} from '../../profile-fields/choice-fields'
+import { DisabilitiesField, DisabilityPrivacyField } from '../../profile-fields/disabilities-field'
+import { InterestsField } from '../../profile-fields/interests-field'
+import { NameField } from '../../profile-fields/name-field'
+import { EditedField, FieldEditor } from './field-editor'
+
+export type EditorProps = { me: User }
+
+export function NameEditor({ me }: EditorProps): ReactNode {
+  return (
+    <FieldEditor part='name' initial={{ displayName: me.displayName }}>
+      <EditedField name='displayName' as={NameField} />
+    </FieldEditor>
+  )
+}
+
+export function GenderEditor({ me }: EditorProps): ReactNode {
+  return (
+    <FieldEditor part='gender' initial={{ gender: me.gender }}>
+      <EditedField name='gender' as={GenderField} />
+    </FieldEditor>
+  )
+}
+
+export function LookingForEditor({ me }: EditorProps): ReactNode {
+  return (
+    <FieldEditor part='looking-for' initial={{ lookingFor: me.lookingFor }}>
+      <EditedField name='lookingFor' as={LookingForField} />
+    </FieldEditor>
+  )
+}
+
+export function BioEditor({ me }: EditorProps): ReactNode {
+  return (
+    <FieldEditor part='bio' initial={{ bio: me.bio }}>
+      <EditedField name='bio' as={BioField} />
+    </FieldEditor>
+  )
+}
+
+export function InterestsEditor({ me }: EditorProps): ReactNode {
+  return (
+    <FieldEditor part='interests' initial={{ interests: me.interests }}>
+      <EditedField name='interests' as={InterestsField} />
+    </FieldEditor>
+  )
+}
+
+export function TalkEditor({ me }: EditorProps): ReactNode {
+  return (
+    <FieldEditor part='talk' initial={{ talkPreferences: me.talkPreferences }}>
+      <EditedField name='talkPreferences' as={TalkPreferencesField} />
+    </FieldEditor>
+  )
+}
+
+export function DisabilitiesEditor({
+  me: { disabilities, hideDisabilities },
+}: EditorProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <FieldEditor part='disabilities' initial={{ disabilities, hideDisabilities }}>
+      <Text>{t('profiles.whoSeesDisabilities')}</Text>
+      <EditedField name='hideDisabilities' as={DisabilityPrivacyField} />
+      <EditedField name='disabilities' as={DisabilitiesField} />
+    </FieldEditor>
+  )
+}
+
+export function AccountTypeEditor({ me }: EditorProps): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <FieldEditor
+      part='account-type'
+      initial={{ role: me.accountType }}
+      warningFor={({ role }) =>
+        role !== 'member' && me.disabilities.length > 0 && t('profiles.warning.disabilities')
+      }
+    >
+      <EditedField name='role' as={AccountTypeField} />
+    </FieldEditor>
+  )
+}
