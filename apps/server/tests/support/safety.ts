@@ -1,8 +1,12 @@
+import sharp from 'sharp'
 import { type Json, ok } from './client'
 import type { Device } from './device'
-import type { TestPerson } from './people'
+import { join, type Site, type TestPerson } from './people'
 
-export const WARD = { age: 25, gender: 'man', disabilities: [], interests: [], consent: true }
+export const CAREGIVER = { role: 'caregiver' }
+export const ABROAD = { country: 'US', placeId: 'us-oh-columbus' }
+
+const WARD = { age: 25, gender: 'man', disabilities: [], interests: [], consent: true }
 
 export function addWard(caregiver: TestPerson, displayName = 'Test Ward'): Promise<Json> {
   return ok(caregiver.post('/wards', { ...WARD, displayName }))
@@ -43,4 +47,20 @@ export async function formGroup(owner: TestPerson, ...buddies: TestPerson[]): Pr
 export async function caughtUp(device: Device): Promise<void> {
   device.socket.emit('no-such-event')
   await device.next('refused', ({ event }) => event === 'no-such-event')
+}
+
+/** Gives the user a photo of one colour, and gives its path under /api. */
+export async function paintPhoto(person: TestPerson, background: string): Promise<string> {
+  const create = { width: 64, height: 64, channels: 3, background } as const
+  const form = new FormData()
+  form.set('photo', new Blob([await sharp({ create }).png().toBuffer()]), 'photo.png')
+  return (await ok(person.put('/users/me/photo', form))).photoUrl.replace('/api', '')
+}
+
+/** Everyone in the list joins at once. */
+export function joinAll<const Fields extends Record<string, Json>[]>(
+  site: Site,
+  ...fields: Fields
+): Promise<{ [Index in keyof Fields]: TestPerson }> {
+  return Promise.all(fields.map((each) => join(site, each))) as Json
 }
