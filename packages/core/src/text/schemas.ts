@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme'
 import { z } from 'zod'
-import { isVisible, tidyLine, tidyText } from './tidy'
+import { isVisible, tidyLine, tidyText, withoutBlanks } from './tidy'
 
 /** Room for conjuncts and joined emoji, but not for endless marks stacked on one letter. */
 const UNITS_PER_CHARACTER = 8
@@ -9,7 +9,7 @@ const LEAST_UNIT_CAP = 200
 type Bounds = { min?: number; max: number }
 
 function bounded(tidy: (text: string) => string, { min = 0, max }: Bounds): z.ZodString {
-  const hasEnough = (text: string): boolean => min <= 1 || [...text].length >= min
+  const hasEnough = (text: string): boolean => min <= 1 || [...withoutBlanks(text)].length >= min
   // A character is never shorter than a code unit, so short text needs no counting.
   const fits = (text: string): boolean => text.length <= max || countGraphemes(text) <= max
   return z
