@@ -26,7 +26,7 @@ export function Avatar({ name, uri, icon, size = 56, description }: AvatarProps)
   const [brokenUri, setBrokenUri] = useState<string>()
   const initials = icon ? '' : initialsOf(name)
   const Glyph = icon ?? UserRound
-  const nameFill = (name.codePointAt(0) ?? 0) % 2 === 0 ? colors.cyan : colors.lime
+  const nameFill = name.length % 2 === 0 ? colors.cyan : colors.lime
   const readerProps = description
     ? ({ accessible: true, role: 'img', 'aria-label': description, ...language } as const)
     : { 'aria-hidden': true }

@@ -73,7 +73,11 @@ export function Button({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {props.isBusy ? <Spinner tone={tone} /> : icon && <Icon icon={icon} tone={tone} />}
+      {props.isBusy ? (
+        <Spinner tone={tone} />
+      ) : (
+        !isNarrow && icon && <Icon icon={icon} tone={tone} />
+      )}
       <Text isBold tone={tone} textAlign='center' flexShrink={1} position='relative'>
         {label}
       </Text>

@@ -20,7 +20,7 @@ export type Choice<Value> = {
 
 type GroupProps<Value> = {
   label: string
-  /** For when a heading right above already says it. Screen readers still get it. */
+  /** For when a heading right above already says it. On the web it still names the group. */
   isLabelHidden?: boolean
   hint?: string
   error?: string
@@ -92,7 +92,7 @@ function Choices<Value>({
   return (
     <View
       role={role === 'radio' ? 'radiogroup' : 'group'}
-      aria-label={props.label}
+      {...webProps({ 'aria-label': props.label })}
       style={{ gap: space.xs }}
     >
       {!props.isLabelHidden && (

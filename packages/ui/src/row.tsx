@@ -47,7 +47,7 @@ export function Row({
           {props.trailing}
         </XStack>
       ) : (
-        leading
+        leading && <YStack alignSelf={props.icon ? 'center' : 'flex-start'}>{leading}</YStack>
       )}
       <YStack flex={isStacked ? undefined : 1} gap={2}>
         <Text isBold size='title'>

@@ -17,7 +17,14 @@ export type ScreenHeaderProps = {
 export function ScreenHeader(props: ScreenHeaderProps & { headingRef: Ref<View> }): ReactNode {
   const titleWidth = 150 * Math.min(useTextScale(), 1.6)
   return (
-    <Column flexDirection='row' flexWrap='wrap' alignItems='center' padding='xs' minHeight={62}>
+    <Column
+      flexDirection='row'
+      flexWrap='wrap'
+      alignItems='center'
+      padding='xs'
+      paddingTop='sm'
+      minHeight={62}
+    >
       <XStack flexGrow={1} flexShrink={1} flexBasis={titleWidth} gap='xxs'>
         {props.leading}
         <YStack flex={1} paddingLeft={props.leading ? 0 : 11}>

@@ -67,8 +67,13 @@ export function Screen({
   ) : null
 
   const fixedBody = (
-    <AboveKeyboard bottomInset={bottomInset}>
-      <ScrollView style={{ flexGrow: 0, flexShrink: 0, maxHeight: '40%' }}>{top}</ScrollView>
+    <AboveKeyboard>
+      <ScrollView
+        keyboardShouldPersistTaps='handled'
+        style={{ flexGrow: 0, flexShrink: 0, maxHeight: '40%' }}
+      >
+        {top}
+      </ScrollView>
       <Column flex={1}>{children}</Column>
       {bottom}
     </AboveKeyboard>

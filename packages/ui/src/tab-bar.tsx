@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.14)',
   },
   tab: { ...shape, flex: 1 },
-  gridTab: { ...shape, minWidth: '35%', flexGrow: 1 },
+  gridTab: { ...shape, minWidth: '44%', flexGrow: 1 },
   content: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.xxs },
   gridContent: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 })

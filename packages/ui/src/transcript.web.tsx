@@ -8,12 +8,17 @@ import {
 import { END_SLACK } from './theme/metrics'
 import type { TranscriptProps } from './transcript'
 
+/** A row's place goes by its lower edge, as a day heading may come and go at its top. */
 type Anchor = { row: HTMLElement; offset: number }
+
+function bottomOf(row: HTMLElement): number {
+  return row.offsetTop + row.offsetHeight
+}
 
 function firstVisibleRow(box: HTMLElement, list: HTMLElement): Anchor | undefined {
   const rows = [...list.children] as HTMLElement[]
-  const row = rows.find((one) => one.offsetTop >= box.scrollTop) ?? rows.at(-1)
-  return row && { row, offset: row.offsetTop - box.scrollTop }
+  const row = rows.find((one) => bottomOf(one) > box.scrollTop) ?? rows.at(-1)
+  return row && { row, offset: bottomOf(row) - box.scrollTop }
 }
 
 function moveByArrow(event: KeyboardEvent): void {
@@ -51,7 +56,7 @@ export function Transcript<Item>({
     if (!box.current) return
     if (isAtEnd.current) box.current.scrollTop = box.current.scrollHeight
     else if (anchor.current?.row.isConnected) {
-      box.current.scrollTop = anchor.current.row.offsetTop - anchor.current.offset
+      box.current.scrollTop = bottomOf(anchor.current.row) - anchor.current.offset
     }
     notePlace()
   }
@@ -65,7 +70,7 @@ export function Transcript<Item>({
 
   useLayoutEffect(() => {
     const start = list.current?.children[props.startIndex ?? -1]
-    if (start instanceof HTMLElement) anchor.current = { row: start, offset: 0 }
+    if (start instanceof HTMLElement) anchor.current = { row: start, offset: start.offsetHeight }
     const observer = new ResizeObserver(keepPlace)
     for (const part of [box.current, box.current?.firstElementChild]) {
       if (part) observer.observe(part)

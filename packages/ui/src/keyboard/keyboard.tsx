@@ -6,11 +6,11 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller'
 
-export type InsetProps = { children: ReactNode; bottomInset: number }
+export type InsetProps = { children: ReactNode; bottomInset?: number }
 export type FormScrollProps = ScrollViewProps & { bottomOffset: number }
 
-/** Shrinks to the space above the keyboard, which covers the bottom inset too. */
-export function AboveKeyboard({ children, bottomInset }: InsetProps): ReactNode {
+/** Shrinks to the space above the keyboard. `bottomInset` is padding inside that it may cover. */
+export function AboveKeyboard({ children, bottomInset = 0 }: InsetProps): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior='padding'

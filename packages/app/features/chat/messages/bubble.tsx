@@ -1,4 +1,5 @@
 import { Icon } from '@saathi/ui/icon'
+import { radius } from '@saathi/ui/metrics'
 import { Wrap, XStack, YStack } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
 import PhoneMissed from 'lucide-react-native/icons/phone-missed'
@@ -26,14 +27,19 @@ function lookOf({ kind, state }: ChatItem): (typeof looks)[keyof typeof looks] {
   return looks[state === 'sent' || state === 'seen' ? 'delivered' : state]
 }
 
+/** The tight corner points at the side that wrote it. The focus ring takes the same shape. */
+export function bubbleShape(isMine: boolean): Record<string, number> {
+  const corner = isMine ? 'borderBottomRightRadius' : 'borderBottomLeftRadius'
+  return { borderRadius: radius.sheet, [corner]: radius.chip }
+}
+
 export function Bubble({ item, senderName, body, time, stateWord }: BubbleProps): ReactNode {
   const { fill, edge, ink, note } = lookOf(item)
   return (
     <YStack
       paddingHorizontal='md'
       paddingVertical='xs'
-      borderRadius='sheet'
-      {...{ [item.isMine ? 'borderBottomRightRadius' : 'borderBottomLeftRadius']: 'chip' }}
+      {...bubbleShape(item.isMine)}
       borderWidth={1.5}
       borderStyle={item.state === 'queued' ? 'dashed' : 'solid'}
       borderColor={edge}

@@ -2,7 +2,6 @@ import { asksForMoney } from '@saathi/core/chat/money-request'
 import type { Person } from '@saathi/core/people/schemas'
 import { FieldError } from '@saathi/ui/field-error'
 import { IconButton } from '@saathi/ui/icon-button'
-import { radius } from '@saathi/ui/metrics'
 import { XStack, YStack } from '@saathi/ui/stacks'
 import { Touchable } from '@saathi/ui/touchable'
 import { useIsNarrow } from '@saathi/ui/use-text-scale'
@@ -12,7 +11,7 @@ import { View } from 'react-native'
 import type { Calendar } from '../calendar'
 import type { ChatItem } from '../engine/items'
 import { useChatWords } from '../use-chat-words'
-import { Bubble } from './bubble'
+import { Bubble, bubbleShape } from './bubble'
 import { MoneyNote } from './money-note'
 import { Separator } from './separator'
 import { useReadAloud } from './use-read-aloud'
@@ -69,7 +68,7 @@ export const MessageRow = memo(function MessageRow({
           label={[words.sentence(item, ward), time, stateWord].filter(Boolean).join(', ')}
           isTabStop={props.isTabStop}
           onPress={() => props.onOpen(item.key)}
-          style={{ flexShrink: 1, maxWidth: isNarrow ? '94%' : '82%', borderRadius: radius.sheet }}
+          style={{ flexShrink: 1, maxWidth: isNarrow ? '94%' : '82%', ...bubbleShape(item.isMine) }}
         >
           <Bubble
             {...{ item, body, time, stateWord }}
