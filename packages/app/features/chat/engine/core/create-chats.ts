@@ -88,7 +88,7 @@ export function createChats(options: ChatsOptions): Chats {
     const channels = await options.fetchChannels(signal)
     const readHere = new Map(list.read()?.map(({ id, readSeq }) => [id, readSeq]))
     return channels.map((channel, index) => {
-      if (index < CHATS_LOADED_AHEAD || histories.get(channel.id)?.isShown()) catchUp(channel)
+      catchUp(channel, index < CHATS_LOADED_AHEAD)
       // The saved list is what remembers a chat that was read offline.
       const readSeq = readHere.get(channel.id) ?? 0
       if (readSeq > channel.readSeq) tellRead(channel.id, readSeq)
@@ -96,10 +96,14 @@ export function createChats(options: ChatsOptions): Chats {
     })
   }
 
-  function catchUp(channel: Channel): void {
+  function catchUp(channel: Channel, isRecent: boolean): void {
     const history = historyOf(channel.id)
     const held = history.read()
-    if (!held || lastSeqOf(held) < lastSeqIn(channel)) void history.reload()
+    const isBehind = !held || lastSeqOf(held) < lastSeqIn(channel)
+    // Only there can a saved copy hold the name of someone who has since been deleted or blocked.
+    const mayHoldOldNames = (channel.kind === 'group' || channel.frozen) && history.isOutdated()
+    const isWanted = history.isShown() ? isBehind : mayHoldOldNames || (isRecent && isBehind)
+    if (isWanted) void history.reload()
   }
 
   /** Shows the message at once, and loads whatever it proves to be missing. */

@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query'
+import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query'
 import { isRefusal } from '../../../../utils/api-error'
 
 type Change<Data> = (data: Data) => Data
@@ -16,6 +16,8 @@ export type LiveQuery<Data> = {
   /** Loads it again, whether or not a screen shows it. It never rejects. */
   reload(): Promise<void>
   isShown(): boolean
+  /** The server has said that it changed, or the socket was down. */
+  isOutdated(): boolean
 }
 
 /** A query that socket events change in place. A change made during a load also lands on its result. */
@@ -66,6 +68,7 @@ export function liveQuery<Data>(
       reloading ??= reloadWhileWanted()
       return reloading
     },
-    isShown: () => queryClient.getQueryCache().find({ queryKey })?.isActive() ?? false,
+    isOutdated: () => queryClient.getQueryState(queryKey)?.isInvalidated ?? false,
+    isShown: () => queryClient.getQueryCache().get(hashKey(queryKey))?.isActive() ?? false,
   }
 }

@@ -1,0 +1,240 @@
+import { SEND_LIMIT } from '@saathi/core/chat/schemas'
+import { expect, test } from 'vitest'
+import {
+  chatter,
+  failOn,
+  historyOf,
+  textsOf,
+  twoBuddies,
+} from '../../../../apps/server/tests/support/chat'
+import { ok } from '../../../../apps/server/tests/support/client'
+import { befriend } from '../../../../apps/server/tests/support/people'
+import { block, caughtUp, formGroup } from '../../../../apps/server/tests/support/safety'
+import { setClock, useServer } from '../../../../apps/server/tests/support/server'
+import { KEPT } from '../../features/chat/engine/core/history'
+import { startPhone } from './phone'
+
+const server = useServer({ LOG_LEVEL: 'silent' })
+const numerals = (count: number) => Array.from({ length: count }, (_, index) => `${index + 1}`)
+
+async function setUp() {
+  const pair = await twoBuddies(server)
+  const phone = await startPhone(server.url, pair.asha)
+  const { channelId, ravi } = pair
+  await expect.poll(() => phone.channel(channelId)).toBeDefined()
+  return {
+    ...pair,
+    phone,
+    send: (...texts: string[]) => texts.map((text) => phone.app.sendMessage(channelId, text)),
+    stored: async () => textsOf(await historyOf(ravi, channelId)),
+    shows: (...lines: string[]) => expect.poll(() => phone.lines(channelId)).toEqual(lines),
+    /** The `clientId` of every try from now on. */
+    watchTries() {
+      const tries: string[] = []
+      phone.app.socket.onAnyOutgoing(
+        (event, sent) => event === 'message:send' && tries.push(sent.clientId),
+      )
+      return tries
+    },
+  }
+}
+
+test('a stalled socket is tried again with the same ids, and the order is kept', async () => {
+  const { phone, ravi, send, shows, watchTries } = await setUp()
+  const [long, tries] = ['a'.repeat(900), watchTries()]
+  phone.network.stall('up')
+  send(long, '2', '3')
+  await expect.poll(() => tries.length).toBeGreaterThan(3)
+  await shows(`${long} queued`, '2 queued', '3 queued')
+  phone.network.resume()
+
+  await shows(`${long} sent`, '2 sent', '3 sent')
+  await caughtUp(ravi)
+  expect(new Set(tries).size).toBe(3)
+  expect(textsOf(ravi.received('message:new'))).toEqual([long, '2', '3'])
+})
+
+test('a lost acknowledgement, three reconnects and a restart give one message', async () => {
+  const { phone, ravi, channelId, send, stored, shows } = await setUp()
+  phone.network.stall('down')
+  send('hi')
+  await ravi.next('message:new')
+  for (const _ of [1, 2, 3]) {
+    phone.network.cut()
+    await phone.network.nextConnection()
+  }
+  await phone.restart()
+  expect(phone.savedEntries()).toHaveLength(1)
+  phone.network.resume()
+
+  await expect.poll(phone.savedEntries).toEqual([])
+  await shows('hi sent')
+  expect(await stored()).toEqual(['hi'])
+  expect(await ok(ravi.get(`/channels/${channelId}`))).toMatchObject({ unreadCount: 1 })
+})
+
+test.each(['57P03', 'P0001'])(
+  'a passing fault (%s) on one message does not let the next overtake',
+  async (state) => {
+    const { send, stored, shows, watchTries } = await setUp()
+    const [mend, tries] = [await failOn(server.db, '1', state), watchTries()]
+    send('1', '2')
+    await expect.poll(() => tries.length).toBeGreaterThan(4)
+    expect(await stored()).toEqual([])
+    await mend()
+    await shows('1 sent', '2 sent')
+  },
+)
+
+test('a closed chat keeps its text as not sent, holds up no other, and can be tried again', async () => {
+  const [{ phone, asha, ravi, channelId, send, shows }, meera] = await Promise.all([
+    setUp(),
+    chatter(server),
+  ])
+  const other = await befriend(asha, meera)
+  phone.setOnline(false)
+  send('one', 'two')
+  phone.app.sendMessage(other.channelId, 'to Meera')
+  await block(ravi, asha)
+  phone.setOnline(true)
+
+  expect(await meera.next('message:new')).toMatchObject({ text: 'to Meera' })
+  await shows('one not_sent', 'two not_sent')
+  await phone.restart()
+  await shows('one not_sent', 'two not_sent')
+  await expect.poll(() => phone.channel(channelId)?.frozen).toBe(true)
+
+  await ok(ravi.delete(`/blocks/${asha.id}`))
+  await befriend(asha, ravi)
+  const [one, two] = phone.items(channelId)
+  phone.app.discardMessage(one.clientId)
+  phone.app.retryMessage(two.clientId)
+  await shows('two sent')
+  await expect.poll(() => phone.channel(channelId)?.frozen).toBe(false)
+})
+
+test('a message that the server finds invalid does not hold up those behind it', async () => {
+  const { phone, send, shows } = await setUp()
+  phone.setOnline(false)
+  send('1', '', '3')
+  phone.setOnline(true)
+  await shows('1 sent', '3 sent', ' not_sent')
+})
+
+test('a queue that is longer than the burst waits for the limit and keeps its order', async () => {
+  const { phone, send, stored } = await setUp()
+  const texts = numerals(SEND_LIMIT.messages + 30)
+  setClock(Date.now())
+  const isLimited = new Promise((resolve) => phone.app.socket.once('message:refused', resolve))
+  send(...texts)
+  expect(await isLimited).toMatchObject({ code: 'rate_limited' })
+
+  setClock(Date.now() + SEND_LIMIT.seconds * 1000 + 1)
+  await expect.poll(phone.savedEntries).toEqual([])
+  expect(await stored()).toEqual(texts)
+})
+
+test('a message that cannot be saved is shown as not sent, and is not sent', async () => {
+  const { phone, channelId, send, shows, watchTries } = await setUp()
+  const tries = watchTries()
+  phone.platform.isDiskFull = true
+  send('hello')
+  await shows('hello not_sent')
+  expect(tries).toEqual([])
+  phone.platform.isDiskFull = false
+  phone.app.retryMessage(phone.items(channelId)[0].clientId)
+  await shows('hello sent')
+})
+
+test("two tabs keep each other's queue, and a damaged entry costs only itself", async () => {
+  const { phone, asha, channelId, send, stored } = await setUp()
+  const tab = await startPhone(server.url, asha, phone.disk)
+  for (const each of [phone, tab]) each.setOnline(false)
+  send('first tab')
+  tab.app.sendMessage(channelId, 'second tab')
+  await expect.poll(phone.savedEntries).toHaveLength(2)
+  phone.disk.set(`account:${asha.id}:outbox:damaged`, '{"type":"mess')
+
+  phone.setOnline(true)
+  await expect.poll(async () => (await stored()).sort()).toEqual(['first tab', 'second tab'])
+  tab.setOnline(true)
+  await expect.poll(() => tab.app.hasUnsent()).toBe(false)
+  expect(await stored()).toHaveLength(2)
+})
+
+test('a queued message is never sent as the next account', async () => {
+  const { phone, ravi, send, stored, shows } = await setUp()
+  phone.setOnline(false)
+  send("Asha's secret")
+  await expect.poll(phone.savedEntries).toHaveLength(1)
+  await phone.app.signOut()
+  phone.setOnline(true)
+  await phone.signIn(ravi)
+  send('from Ravi')
+  await shows('from Ravi sent')
+  expect(await stored()).toEqual(['from Ravi'])
+  expect([...phone.disk.values()].join()).not.toContain('secret')
+})
+
+test('an open chat catches up after a reconnect, and fills a gap that a later message shows', async () => {
+  const { phone, asha, ravi, channelId, shows } = await setUp()
+  phone.open(channelId)
+  phone.setOnline(false)
+  for (const text of '123') await ravi.say(channelId, text)
+  phone.setOnline(true)
+  await shows('1 received', '2 received', '3 received')
+  await expect.poll(() => phone.app.queryClient.isFetching()).toBe(0)
+
+  const room = server.context.io.in(`user:${asha.id}`)
+  const sockets = await room.fetchSockets()
+  for (const socket of sockets) socket.leave(`user:${asha.id}`)
+  await ravi.say(channelId, '4')
+  for (const socket of sockets) socket.join(`user:${asha.id}`)
+  await ravi.say(channelId, '5')
+  await shows(...numerals(5).map((text) => `${text} received`))
+  await expect.poll(() => phone.channel(channelId)?.unreadCount).toBe(5)
+})
+
+test('a chat that was never opened can be read offline, and the read mark follows later', async () => {
+  const { phone, ravi, channelId, shows } = await setUp()
+  await ravi.say(channelId, 'hello')
+  await expect.poll(() => phone.savedCache().match(/hello/g)).toHaveLength(2)
+  await phone.restart({ isOnline: false })
+  await shows('hello received')
+
+  phone.app.markRead(channelId, 1)
+  await expect.poll(phone.savedCache).toContain('"unreadCount":0')
+  await phone.restart({ isOnline: true })
+  expect(await ravi.next('channel:read')).toMatchObject({ seq: 1 })
+  expect(phone.channel(channelId)?.unreadCount).toBe(0)
+})
+
+test('a chat that is not open keeps only its newest messages, and the rest load on demand', async () => {
+  const { phone, ravi, channelId } = await setUp()
+  const texts = numerals(KEPT.messages + 30)
+  const held = () => textsOf(phone.items(channelId))
+  await expect.poll(() => phone.app.queryClient.isFetching()).toBe(0)
+  await Promise.all(texts.map((text) => ravi.say(channelId, text)))
+  await expect.poll(held).toEqual(texts.slice(-KEPT.messages))
+
+  await phone.app.currentChats().loadOlder(channelId)
+  expect(held()).toEqual(texts)
+})
+
+test('a deleted sender loses their name in the saved copy too, with no chat open', async () => {
+  const { phone, asha, ravi, channelId } = await setUp()
+  const group = await formGroup(asha, ravi)
+  const senders: string[] = []
+  phone.app.onIncomingMessage(({ sender }) => senders.push(sender.displayName))
+  await ravi.say(channelId, 'direct')
+  await ravi.say(group.channelId, 'in the group')
+  await expect.poll(() => senders).toEqual(['Ravi', 'Ravi'])
+  await expect.poll(phone.savedCache).toContain('in the group')
+
+  await ok(ravi.delete('/users/me'))
+  await expect.poll(phone.savedCache).not.toContain('Ravi')
+  await phone.restart({ isOnline: false })
+  for (const id of [channelId, group.channelId]) {
+    expect(phone.items(id)).toMatchObject([{ sender: { deleted: true } }])
+  }
+})

@@ -1,0 +1,131 @@
+import fc from 'fast-check'
+import { expect, test, vi } from 'vitest'
+import { historyOf, textsOf } from '../../../../apps/server/tests/support/chat'
+import { ok } from '../../../../apps/server/tests/support/client'
+import { befriend } from '../../../../apps/server/tests/support/people'
+import { block, formGroup } from '../../../../apps/server/tests/support/safety'
+import { useServer } from '../../../../apps/server/tests/support/server'
+import { ACCESS_TOKEN_MINUTES } from '../../../api/src/auth/authenticate'
+import { type Phone, startPhone } from './phone'
+
+// A seed fixes what happens and in which order. More of them: SIMULATION_SEEDS=50.
+const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, at) => at + 1)
+const STEPS = 250
+
+const WEIGHTS = {
+  send: 40,
+  read: 6,
+  stallUp: 4,
+  stallDown: 4,
+  resume: 14,
+  cut: 5,
+  goOffline: 3,
+  goOnline: 12,
+  restart: 3,
+  expireTokens: 1,
+}
+type Action = keyof typeof WEIGHTS
+
+const stepArbitrary = fc.record({
+  action: fc.oneof(
+    ...Object.entries(WEIGHTS).map(([name, weight]) => ({
+      weight,
+      arbitrary: fc.constant(name as Action),
+    })),
+  ),
+  phone: fc.nat(3),
+  chat: fc.nat(2),
+  pause: fc.integer({ min: 1, max: 3 }),
+})
+
+const server = useServer()
+
+/** Asha has two phones. Meera blocks her part of the way through. */
+async function setUp() {
+  const [asha, ravi, meera] = await Promise.all([server.join(), server.join(), server.join()])
+  const [withRavi, withMeera] = [await befriend(ravi, asha), await befriend(meera, asha)]
+  const raviAndMeera = await befriend(ravi, meera)
+  const group = await formGroup(ravi, asha, meera)
+  const chatsOf = new Map([
+    [asha, [withRavi, withMeera, group]],
+    [ravi, [withRavi, raviAndMeera, group]],
+    [meera, [withMeera, raviAndMeera, group]],
+  ])
+  const users = []
+  for (const [person, chats] of [...chatsOf, ...[...chatsOf].slice(0, 1)]) {
+    const channelIds: string[] = chats.map(({ channelId }) => channelId)
+    const phone = await startPhone(server.url, await server.signIn(person.email))
+    users.push({ person, phone, channelIds, typed: channelIds.map((): string[] => []) })
+  }
+  return {
+    users,
+    closingId: withMeera.channelId,
+    close: () => meera.refresh().then(() => block(meera, asha)),
+  }
+}
+
+const ACTIONS: Record<Action, (phone: Phone, channelId: string, text: string) => unknown> = {
+  send: (phone, channelId, text) => phone.app.sendMessage(channelId, text),
+  read(phone, channelId) {
+    phone.open(channelId)
+    phone.app.markRead(channelId, Math.max(0, ...phone.items(channelId).map(({ seq }) => seq ?? 0)))
+  },
+  stallUp: (phone) => phone.network.stall('up'),
+  stallDown: (phone) => phone.network.stall('down'),
+  resume: (phone) => phone.network.resume(),
+  cut: (phone) => phone.network.cut(),
+  goOffline: (phone) => phone.setOnline(false),
+  goOnline: (phone) => phone.setOnline(true),
+  restart: (phone) => phone.restart(),
+  expireTokens: () => vi.setSystemTime(Date.now() + (ACCESS_TOKEN_MINUTES + 1) * 60_000),
+}
+
+test.each(SEEDS)(
+  'seed %i: each message arrives once and in order, or shows as not sent',
+  async (seed) => {
+    vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true })
+    const { users, closingId, close } = await setUp()
+
+    for (const [at, step] of fc
+      .sample(stepArbitrary, { seed, numRuns: STEPS, unbiased: true })
+      .entries()) {
+      const { phone, channelIds, typed } = users[step.phone]
+      if (at === STEPS * 0.6) await close()
+      if (step.action === 'send') typed[step.chat].push(`step ${at}`)
+      await ACTIONS[step.action](phone, channelIds[step.chat], `step ${at}`)
+      for (let turn = 0; turn < step.pause; turn++) await server.visitor.get('/health')
+    }
+
+    for (const { phone, person } of users) {
+      phone.network.resume()
+      phone.setOnline(true)
+      await person.refresh()
+    }
+    for (const { phone } of users) {
+      await expect.poll(() => phone.savedEntries().filter(({ refusal }) => !refusal)).toEqual([])
+    }
+
+    for (const { phone, person, channelIds, typed } of users) {
+      for (const [at, channelId] of channelIds.entries()) {
+        const stored = textsOf(await historyOf(person, channelId))
+        const notSent = textsOf(phone.items(channelId).filter(({ state }) => state === 'not_sent'))
+        expect([...stored.filter((text) => typed[at].includes(text)), ...notSent]).toEqual(
+          typed[at],
+        )
+        if (channelId !== closingId) expect(notSent).toEqual([])
+
+        // The list is right before the chat is opened, and the chat once it is.
+        await vi.waitFor(async () => {
+          const { unreadCount, frozen, lastMessage } = await ok(
+            person.get(`/channels/${channelId}`),
+          )
+          const listed = phone.channel(channelId)
+          expect(listed).toMatchObject({ unreadCount, frozen })
+          expect(listed?.lastMessage?.id).toBe(lastMessage?.id)
+        }, 20_000)
+        phone.open(channelId)
+        await expect.poll(() => textsOf(phone.items(channelId))).toEqual([...stored, ...notSent])
+      }
+    }
+  },
+)

@@ -1,0 +1,85 @@
+import { blockRoute, unblockRoute } from '@saathi/core/blocks/routes'
+import { sendRequestRoute } from '@saathi/core/connections/routes'
+import { sql } from 'drizzle-orm'
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { block, itemsOf } from '../../../../apps/server/tests/support/safety'
+import { useServer } from '../../../../apps/server/tests/support/server'
+import { retryDelay, TIMING } from '../../features/outbox/core/backoff'
+import { startPhone } from './phone'
+
+const server = useServer({ LOG_LEVEL: 'silent' })
+
+async function setUp() {
+  const [asha, ravi, meera] = await Promise.all([server.join(), server.join(), server.join()])
+  const phone = await startPhone(server.url, asha)
+  const ask = (toId: string) => phone.app.queueWrite(sendRequestRoute, { body: { toId } })
+  return { asha, ravi, meera, phone, ask }
+}
+
+test('online, the caller gets the answer or the refusal, and nothing stays queued', async () => {
+  const { asha, ravi, meera, phone, ask } = await setUp()
+  await block(meera, asha)
+  expect(await ask(ravi.id)).toMatchObject({ isQueued: false, answer: { state: 'pending' } })
+  await expect(ask(meera.id)).rejects.toMatchObject({ code: 'not_found' })
+  await expect.poll(phone.savedEntries).toEqual([])
+})
+
+test('offline writes survive a restart and keep their order, and a refused one holds up none', async () => {
+  const { asha, ravi, meera, phone, ask } = await setUp()
+  await block(meera, asha)
+  phone.setOnline(false)
+  const results = await Promise.all([
+    ask(meera.id),
+    phone.app.queueWrite(blockRoute, { body: { blockedId: ravi.id } }),
+    phone.app.queueWrite(unblockRoute, { params: { blockedId: ravi.id } }),
+    ask(ravi.id),
+  ])
+  expect(results).toEqual(Array(4).fill({ isQueued: true }))
+
+  await phone.restart()
+  const answers: unknown[] = []
+  phone.app.onLateAnswer(sendRequestRoute, (answer) => answers.push(answer))
+  await expect.poll(() => phone.app.pendingWrites()).toHaveLength(4)
+  phone.setOnline(true)
+
+  await expect.poll(phone.savedEntries).toMatchObject([{ refusal: { code: 'not_found' } }])
+  expect(answers).toMatchObject([{ toId: ravi.id, state: 'pending' }])
+  expect(await itemsOf(asha, '/blocks')).toEqual([])
+  expect(phone.app.hasUnsent()).toBe(false)
+})
+
+test('a write whose answer is lost is queued, sent again and made once', async () => {
+  const { ravi, phone, ask } = await setUp()
+  phone.network.stall('down')
+  const asking = ask(ravi.id)
+  await expect.poll(() => itemsOf(ravi, '/connections')).toHaveLength(1)
+  phone.network.cut()
+  expect(await asking).toEqual({ isQueued: true })
+  phone.network.resume()
+  await expect.poll(phone.savedEntries).toEqual([])
+  expect(await itemsOf(ravi, '/connections')).toHaveLength(1)
+})
+
+test('a write that the server always fails on is given up, and the next one goes', async () => {
+  const { ravi, meera, phone, ask } = await setUp()
+  await server.db.execute(
+    sql.raw(`alter table connections add constraint broken check (to_user_id <> '${meera.id}')`),
+  )
+  expect(await ask(meera.id)).toEqual({ isQueued: true })
+  await ask(ravi.id)
+  await expect.poll(phone.savedEntries).toMatchObject([{ refusal: { code: 'internal' } }])
+  expect(await itemsOf(ravi, '/connections')).toHaveLength(1)
+})
+
+test('waits double up to the longest, and are spread over half their length', () => {
+  fc.assert(
+    fc.property(fc.nat(2000), (failures) => {
+      const longest = Math.min(1000 * 2 ** failures, 30_000)
+      const waits = Array.from({ length: 10 }, () => retryDelay(failures, TIMING))
+      expect(waits.every((wait) => wait >= longest / 2 && wait <= longest)).toBe(true)
+      expect(new Set(waits).size).toBeGreaterThan(1)
+    }),
+    { seed: 1 },
+  )
+})
