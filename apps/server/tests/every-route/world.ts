@@ -56,7 +56,7 @@ export async function buildWorld(site: Site): Promise<Json> {
     signIn(site),
   ])
 
-  const { photoUrl } = await ok(owner.put('/users/me/photo', await photoForm()))
+  await ok(owner.put('/users/me/photo', await photoForm()))
   const ward = await addWard(owner, 'Sample Ward')
   const { channelId } = await befriend(buddy, owner)
   await befriend(invited, owner)
@@ -90,6 +90,7 @@ export async function buildWorld(site: Site): Promise<Json> {
   await suspend(moderator, suspended)
   const warned = await report(asker, owner)
   await ok(moderator.patch(`/moderation/reports/${warned.id}`, { state: 'warned' }))
+  const { photoUrl } = await ok(owner.get('/users/me'))
   const [warning] = (await ok(owner.get('/warnings'))).items
   const openReport = await report(owner, buddy, { note: 'A sample note' })
 

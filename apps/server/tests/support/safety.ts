@@ -6,7 +6,7 @@ import { join, type Site, type TestPerson } from './people'
 export const CAREGIVER = { role: 'caregiver' }
 export const ABROAD = { country: 'US', placeId: 'us-oh-columbus' }
 
-const WARD = { age: 25, gender: 'man', disabilities: [], interests: [], consent: true }
+export const WARD = { age: 25, gender: 'man', disabilities: [], interests: [], consent: true }
 
 export function addWard(caregiver: TestPerson, displayName = 'Test Ward'): Promise<Json> {
   return ok(caregiver.post('/wards', { ...WARD, displayName }))
