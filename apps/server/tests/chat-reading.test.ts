@@ -185,6 +185,15 @@ describe('groups', () => {
     }
   })
 
+  test("a block hides the other's old messages from the blocker alone", async () => {
+    const { asha, ravi, channelId } = await groupOfThree()
+    await asha.say(channelId, 'Asha')
+    await ravi.say(channelId, 'Ravi')
+    await block(asha, ravi)
+    expect(textsOf(await historyOf(asha, channelId))).toEqual(['Asha'])
+    expect(textsOf(await historyOf(ravi, channelId))).toEqual(['Asha', 'Ravi'])
+  })
+
   test('a deleted account is "Deleted user" in chats, previews and histories', async () => {
     const { asha, ravi, directId, channelId } = await groupOfThree()
     await ravi.say(directId, 'direct')

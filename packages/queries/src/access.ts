@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm'
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 import type { Db, IdSource } from './db'
 
 // The two questions that the product's safety rests on. Everything asks them here.
@@ -13,12 +13,24 @@ function exists(query: SQL): SQL<boolean> {
   return condition(sql`exists (${query} offset 0)`)
 }
 
+function hasBlocked(blockerId: IdSource, blockedId: IdSource): SQL<boolean> {
+  return exists(sql`
+    select from blocks b where b.blocker_id = ${blockerId} and b.blocked_id = ${blockedId}`)
+}
+
 export function isBlockedEitherWay(userId: IdSource, otherId: IdSource): SQL<boolean> {
-  const blocks = (blockerId: IdSource, blockedId: IdSource): SQL =>
-    exists(
-      sql`select from blocks b where b.blocker_id = ${blockerId} and b.blocked_id = ${blockedId}`,
-    )
-  return condition(sql`${blocks(userId, otherId)} or ${blocks(otherId, userId)}`)
+  return condition(sql`${hasBlocked(userId, otherId)} or ${hasBlocked(otherId, userId)}`)
+}
+
+/**
+ * Whether a block hides a group's message. Someone who was blocked keeps the older ones, as they
+ * would if the sender had been suspended.
+ */
+export function isHiddenByBlock(readerId: IdSource, senderId: IdSource, sentAt: SQLWrapper): SQL<boolean> {
+  const wasBlocked = exists(sql`
+    select from blocks b
+    where b.blocker_id = ${senderId} and b.blocked_id = ${readerId} and b.created_at <= ${sentAt}`)
+  return condition(sql`${hasBlocked(readerId, senderId)} or ${wasBlocked}`)
 }
 
 export function isActive(userId: IdSource): SQL<boolean> {

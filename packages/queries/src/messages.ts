@@ -1,7 +1,7 @@
 import { channelMembers, channels } from '@saathi/db/schema/channels'
 import { messages } from '@saathi/db/schema/messages'
 import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm'
-import { isBlockedEitherWay } from './access'
+import { isHiddenByBlock } from './access'
 import type { Db } from './db'
 
 export type MessageRow = typeof messages.$inferSelect
@@ -16,7 +16,7 @@ export const isReadable: SQL = sql`(
   ${messages.channelId} = ${channelMembers.channelId}
   and ${messages.seq} > ${channelMembers.joinedSeq}
   and (${channels.kind} = 'direct'
-    or not ${isBlockedEitherWay(channelMembers.userId, messages.senderId)}))`
+    or not ${isHiddenByBlock(channelMembers.userId, messages.senderId, messages.createdAt)}))`
 
 /**
  * Up to `limit` messages, from `after` onwards or else from the newest backwards, in that order.

@@ -1,9 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import type { MessageStore, NewMessage, StoreResult } from '@saathi/queries/message-store'
+import pTimeout from 'p-timeout'
 import type { Logger } from 'pino'
 import { toRefusal } from '../failures'
+import { Refusal } from '../refusal'
 
 const MAX_BATCH = 500
+/** A connection that hangs must not stop every chat. If it commits after all, a repeat finds that. */
+const TIME_LIMIT = { milliseconds: 30_000, message: new Refusal('unavailable') }
 
 export type CommitResult = (StoreResult & { createdAt: string }) | { outcome: 'failed' }
 export type Commit = (message: NewMessage) => Promise<CommitResult>
@@ -38,9 +42,14 @@ export function createCommitter(store: MessageStore, log: Logger): Commit {
   async function commit(batch: Waiting[]): Promise<'done' | 'outage' | 'fault'> {
     const createdAt = new Date().toISOString()
     try {
-      const results = await store(toRows(batch), createdAt)
-      for (const [index, result] of results.entries())
-        batch[index]?.settle({ ...result, createdAt })
+      const results = await pTimeout(store(toRows(batch), createdAt), TIME_LIMIT)
+      // Answering waits a turn, so that the database is at work on the next batch meanwhile.
+      setImmediate(() => {
+        for (const [index, { settle }] of batch.entries()) {
+          const result = results[index]
+          settle(result ? { createdAt, ...result } : { outcome: 'failed' })
+        }
+      })
       return 'done'
     } catch (error) {
       return toRefusal(error, log).code === 'unavailable' ? 'outage' : 'fault'
@@ -60,9 +69,9 @@ export function createCommitter(store: MessageStore, log: Logger): Commit {
 
   async function run(): Promise<void> {
     isRunning = true
+    // Every socket that is ready gets read first.
+    await nextTurn()
     while (waiting.length > 0) {
-      // The embedded database never yields, so this is also when sockets are read and written.
-      await nextTurn()
       const batch = waiting.splice(0, MAX_BATCH)
       const outcome = await commit(batch)
       if (outcome === 'fault') await commitOneByOne(batch)

@@ -52,7 +52,7 @@ export function registerSending({ db, log, hub, on, events }: Context): void {
       const { clientId } = sent
       const senderId = socket.data.userId
       await spend(senderId)
-      const result = await post({ ...sent, id: randomUUID(), senderId, kind: 'text' })
+      const result = await post({ id: randomUUID(), senderId, kind: 'text', ...sent })
       switch (result.outcome) {
         case 'stored':
         case 'repeated':

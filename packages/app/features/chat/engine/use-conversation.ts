@@ -5,6 +5,7 @@ import { useMe } from '../../../stores/session'
 import { useOutbox } from '../../outbox/outbox'
 import { outgoingIn } from './actions'
 import { currentChats } from './chats'
+import { lastSeqIn } from './core/channel-list'
 import { type History, NO_HISTORY, trimmed } from './core/history'
 import { type ChatItem, toItems } from './items'
 import { useChannel } from './use-channels'
@@ -21,13 +22,13 @@ export type Conversation = {
   loadOlder(): void
 }
 
-type Unread = { afterSeq: number; untilSeq: number }
+type Unread = { afterSeq: number; untilSeq: number; isSettled: boolean }
 
 export function useConversation(channelId: string): Conversation {
   const userId = useMe().id
   const chats = currentChats()
   const history = chats.historyOf(channelId)
-  const channel = useChannel(channelId).data
+  const { data: channel, isFetching } = useChannel(channelId)
   const query = useQuery({ ...history.options, staleTime: 0 })
   const outgoing = useOutbox(useShallow((state) => outgoingIn(state, channelId)))
   const older = useMutation({ mutationFn: () => chats.loadOlder(channelId) })
@@ -43,8 +44,10 @@ export function useConversation(channelId: string): Conversation {
   }, [userId, channel, query.data, outgoing])
 
   const [unread, setUnread] = useState<Unread>()
-  if (channel && !unread) {
-    setUnread({ afterSeq: channel.readSeq, untilSeq: channel.lastMessage?.seq ?? 0 })
+  // A saved copy of the chat may not know of all that is unread, so a load under way gets a say.
+  if (channel && (!unread || (!unread.isSettled && !isFetching))) {
+    const afterSeq = unread?.afterSeq ?? channel.readSeq
+    setUnread({ afterSeq, untilSeq: lastSeqIn(channel), isSettled: !isFetching })
   }
   const firstUnread = items.find(
     ({ seq, isMine }) =>
