@@ -90,6 +90,7 @@ catalog:
   lucide-react-native: ^1.89.0
   nodemailer: ^11.4.4
   p-limit: ^7.3.3
+  p-timeout: ^6.1.4
   pg: ^8.23.1
   pino: ^10.4.0
   postal-mime: ^4.3.1
@@ -119,6 +120,7 @@ catalog:
   test-renderer: ~1.2.0
   tsx: ^4.23.18
   unicode-segmenter: ^0.17.3
+  uuid: ^11.1.0
   vitest: ^4.1.12
   which: ^5.0.0
   workbox-build: ^7.4.1

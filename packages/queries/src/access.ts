@@ -26,7 +26,11 @@ export function isBlockedEitherWay(userId: IdSource, otherId: IdSource): SQL<boo
  * Whether a block hides a group's message. Someone who was blocked keeps the older ones, as they
  * would if the sender had been suspended.
  */
-export function isHiddenByBlock(readerId: IdSource, senderId: IdSource, sentAt: SQLWrapper): SQL<boolean> {
+export function isHiddenByBlock(
+  readerId: IdSource,
+  senderId: IdSource,
+  sentAt: SQLWrapper,
+): SQL<boolean> {
   const wasBlocked = exists(sql`
     select from blocks b
     where b.blocker_id = ${senderId} and b.blocked_id = ${readerId} and b.created_at <= ${sentAt}`)

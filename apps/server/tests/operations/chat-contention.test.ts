@@ -10,7 +10,10 @@ const ROUNDS = 40
 
 async function twoServers() {
   const first = await startTestServer({ LOG_LEVEL: 'silent' })
-  const second = await startTestServer({ LOG_LEVEL: 'silent', DATABASE_URL: first.env.DATABASE_URL })
+  const second = await startTestServer({
+    LOG_LEVEL: 'silent',
+    DATABASE_URL: first.env.DATABASE_URL,
+  })
   onTestFinished(() => second.close().then(first.close))
   const [asha, ravi] = await Promise.all([first.join(), first.join()])
   const { channelId } = await befriend(asha, ravi)
@@ -19,7 +22,11 @@ async function twoServers() {
 
 test('two servers that write to the same chats in opposite orders neither deadlock nor skip a number', async () => {
   const { second, asha, ravi, channelId } = await twoServers()
-  const groups = [await formGroup(asha, ravi), await formGroup(asha, ravi), await formGroup(asha, ravi)]
+  const groups = [
+    await formGroup(asha, ravi),
+    await formGroup(asha, ravi),
+    await formGroup(asha, ravi),
+  ]
   const channelIds = [channelId, ...groups.map((group) => group.channelId)]
   const [here, there] = [await asha.connect(), await connectDevice(second.url, ravi.accessToken)]
   const rounds = Array.from({ length: ROUNDS }, (_, round) => `${round}`)

@@ -8,7 +8,6 @@ import {
 import { Button } from '@saathi/ui/button'
 import { Field } from '@saathi/ui/field'
 import { FieldError } from '@saathi/ui/field-error'
-import { randomUUID } from 'expo-crypto'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -17,6 +16,7 @@ import { Page } from '../../components/page'
 import { useAppNavigation } from '../../navigation/hooks'
 import { createAccountStore } from '../../stores/account-storage'
 import { fieldMessage } from '../../utils/errors'
+import { newId } from '../../utils/new-id'
 import { InterestsField } from '../profile-fields/interests-field'
 import { useGroupWrite } from './use-group-write'
 
@@ -30,7 +30,7 @@ const useDraft = createAccountStore<Draft>('group-draft', () => NO_DRAFT)
 export function NewGroupScreen(): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const [clientId] = useState(() => randomUUID())
+  const [clientId] = useState(() => newId())
   const { control, handleSubmit, subscribe } = useForm({
     defaultValues: useDraft.getState(),
     resolver: zodResolver(newGroupSchema),

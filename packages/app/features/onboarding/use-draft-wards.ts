@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
+import { newId } from '../../utils/new-id'
 import { toWardDraft, type WardDraft } from '../wards/ward-draft'
 import type { DraftWard } from './draft'
 import type { OnboardingForm } from './use-onboarding'
@@ -18,7 +18,7 @@ export function useDraftWards({ getValues, setValue }: OnboardingForm): DraftWar
   const [opened, setOpened] = useState<DraftWard>()
   return {
     opened,
-    open: (ward) => setOpened(ward ?? { clientId: randomUUID(), form: toWardDraft() }),
+    open: (ward) => setOpened(ward ?? { clientId: newId(), form: toWardDraft() }),
     close: () => setOpened(undefined),
     change(form) {
       if (!opened) return

@@ -1,6 +1,6 @@
 import type { Route, RouteInput, RouteOutput } from '@saathi/core/api/route'
-import { randomUUID } from 'expo-crypto'
 import { useShallow } from 'zustand/react/shallow'
+import { newId } from '../../utils/new-id'
 import type { OutboxState, QueuedWrite } from './core/types'
 import type { WriteResult } from './core/write-sender'
 import { currentOutbox, lateAnswerListeners, useOutbox } from './outbox'
@@ -15,7 +15,7 @@ export function queueWrite<R extends Route>(
   { method, path, response }: R,
   input: RouteInput<R>,
 ): Promise<WriteResult<RouteOutput<R>>> {
-  const write = { id: randomUUID(), method, path, hasResponse: response !== undefined, input }
+  const write = { id: newId(), method, path, hasResponse: response !== undefined, input }
   return currentOutbox().sendWrite(write) as Promise<WriteResult<RouteOutput<R>>>
 }
 

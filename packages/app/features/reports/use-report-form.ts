@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { reportRoute } from '@saathi/core/reports/routes'
 import { type ReportForm, type ReportReason, reportFormSchema } from '@saathi/core/reports/schemas'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
-import { randomUUID } from 'expo-crypto'
 import { type UseFormReturn, useForm } from 'react-hook-form'
 import type { Someone } from '../../components/use-person-words'
+import { newId } from '../../utils/new-id'
 import { rememberReported } from '../blocks/store'
 import { queueWrite } from '../outbox/writes'
 
@@ -20,7 +20,7 @@ export function useReportForm(person: Someone, reason?: ReportReason): Reporting
   })
   const send = useMutation({
     mutationFn: (values: ReportForm) =>
-      queueWrite(reportRoute, { body: { ...values, targetId: person.id, clientId: randomUUID() } }),
+      queueWrite(reportRoute, { body: { ...values, targetId: person.id, clientId: newId() } }),
     onSuccess: () => rememberReported(person.userId),
   })
   return { form, send }

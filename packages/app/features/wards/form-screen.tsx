@@ -1,11 +1,11 @@
 import type { Ward } from '@saathi/core/wards/schemas'
 import { EmptyState } from '@saathi/ui/empty-state'
-import { randomUUID } from 'expo-crypto'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
 import { QueryState } from '../../components/query-state'
 import { useParams } from '../../navigation/hooks'
+import { newId } from '../../utils/new-id'
 import { FormPage } from '../profiles/form-page'
 import { RemoveWardButton } from './remove-ward-button'
 import { useWards } from './use-wards'
@@ -17,7 +17,7 @@ import { addWard, editWard, useEditedWards } from './ward-writes'
 function WardEditor({ ward }: { ward?: Ward }): ReactNode {
   const { t } = useTranslation()
   const form = useWardForm(toWardDraft(ward))
-  const [clientId] = useState(randomUUID)
+  const [clientId] = useState(newId)
   const [isRemoved, setIsRemoved] = useState(false)
   return (
     <FormPage

@@ -1,5 +1,5 @@
 import { tidyText } from '@saathi/core/text/tidy'
-import { randomUUID } from 'expo-crypto'
+import { newId } from '../../../utils/new-id'
 import type { OutboxState, QueuedMessage } from '../../outbox/core/types'
 import { currentOutbox, useOutbox } from '../../outbox/outbox'
 import { currentChats, incomingListeners } from './chats'
@@ -7,7 +7,7 @@ import type { IncomingMessage } from './core/create-chats'
 
 /** The message shows at once. Whatever goes wrong later, it stays in the chat as not sent. */
 export function sendMessage(channelId: string, text: string): void {
-  void currentOutbox().sendMessage({ id: randomUUID(), channelId, text: tidyText(text) })
+  void currentOutbox().sendMessage({ id: newId(), channelId, text: tidyText(text) })
 }
 
 export function retryMessage(clientId: string): void {
