@@ -33,6 +33,8 @@ export async function connectDevice(url: string, token: unknown): Promise<Device
   await new Promise<void>((resolve, reject) =>
     socket.on('connect', resolve).on('connect_error', reject),
   )
+  // The client would take a clock that a test has moved for a missed heartbeat, and hang up.
+  Object.assign(socket.io.engine, { _hasPingExpired: () => false })
 
   const next: Device['next'] = async (event, matches = () => true) => {
     const found = heard.find(

@@ -1,0 +1,43 @@
+import { ok } from '../../../apps/server/tests/support/client'
+import { expectAccessible } from '../support/accessibility'
+import {
+  callScreen,
+  devicesInUse,
+  expectConnected,
+  expectMedia,
+  openBuddies,
+  press,
+} from '../support/calls'
+import { expect, test } from '../support/fixtures'
+import { startScreenReader } from '../support/screen-reader'
+
+test('7. Verification timer: the call ends itself at 60 seconds and both are asked to confirm', async ({
+  server,
+  openApp,
+}) => {
+  test.setTimeout(200_000)
+  const { asha, ravi, people } = await openBuddies(server, openApp)
+  await press(asha, 'Verify by video')
+  await press(ravi, 'Accept with camera')
+  await expectConnected(asha, ravi)
+  const reader = await startScreenReader(asha)
+  await expect(callScreen(ravi)).toContainText(/\d\d seconds left/)
+  await expectMedia([asha, ravi], { hasPicture: true, isAllRelayed: false })
+  await expectAccessible(ravi)
+
+  const confirmation = { name: 'This person matches their profile' }
+  for (const page of [asha, ravi]) {
+    await expect(page.getByRole('button', confirmation)).toBeVisible({ timeout: 80_000 })
+    await expect(page.getByRole('button', { name: 'Skip' })).toBeVisible()
+    expect(await devicesInUse(page)).toEqual([])
+  }
+  const spoken = (await reader.log()).filter((phrase) => phrase.includes('left'))
+  expect(spoken).toEqual(['polite: 30 seconds left', 'polite: 10 seconds left'])
+  await expectAccessible(ravi)
+
+  await ravi.getByRole('button', confirmation).click()
+  await expect(callScreen(ravi)).toBeHidden()
+  const [record] = (await ok(people[0].get('/users/me/export'))).verifications
+  expect(record).toMatchObject({ callerConfirmed: false, calleeConfirmed: true })
+  expect(Date.parse(record.endedAt) - Date.parse(record.startedAt)).toBe(60_000)
+})
