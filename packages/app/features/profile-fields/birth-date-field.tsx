@@ -8,7 +8,7 @@ import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import Cake from 'lucide-react-native/icons/cake'
 import { type ReactNode, useImperativeHandle, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { TextInput, TextInputProps } from 'react-native'
+import { Platform, type TextInput, type TextInputProps } from 'react-native'
 import { useLanguage } from '../../provider/i18n/language'
 import { fieldMessage } from '../../utils/errors'
 import type { FieldProps } from './field-props'
@@ -16,10 +16,12 @@ import { DATE_ORDER, type DatePart, readBirthDate, type TypedDate, toTypedDate }
 import { useAnnounced } from './use-announced'
 
 const INPUTS: Record<DatePart, TextInputProps> = {
-  day: { inputMode: 'numeric', autoComplete: 'birthdate-day' },
-  month: { autoCapitalize: 'words', autoComplete: 'birthdate-month' },
-  year: { inputMode: 'numeric', autoComplete: 'birthdate-year' },
+  day: { inputMode: 'numeric' },
+  month: { autoCapitalize: 'words' },
+  year: { inputMode: 'numeric' },
 }
+// React Native passes this name to a browser as it is, and browsers know another.
+const AUTOFILL = Platform.OS === 'web' ? 'bday' : 'birthdate'
 const WIDTHS: Record<DatePart, number> = { day: 3, month: 6, year: 4 }
 
 type BirthDateFieldProps = FieldProps<TypedDate> & { country: Country }
@@ -57,6 +59,7 @@ export function BirthDateField({ country, value, ...props }: BirthDateFieldProps
           submitBehavior='submit'
           blurOnSubmit={false}
           enterKeyHint={next ? 'next' : 'done'}
+          autoComplete={`${AUTOFILL}-${part}` as TextInputProps['autoComplete']}
           autoCorrect={false}
           {...(error && part === wrongPart && { isInvalid: true, accessibilityHint: error })}
         />

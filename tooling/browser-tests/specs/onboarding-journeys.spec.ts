@@ -1,0 +1,169 @@
+import type { Page } from '@playwright/test'
+import sharp from 'sharp'
+import { ok } from '../../../apps/server/tests/support/client'
+import { expectAccessible } from '../support/accessibility'
+import { expect, test } from '../support/fixtures'
+import { guideThrough } from '../support/onboarding'
+import { LARGE_TEXT } from '../support/open-app'
+import { screenshot } from '../support/page'
+
+const inspecting = (page: Page, name: string, only?: string[]) => async (step: string) => {
+  if (process.env.SHOTS) await screenshot(page, `${name}-${step}`)
+  if (!only || only.includes(step)) await expectAccessible(page)
+}
+
+test('a member in India joins in Hindi at 200% text, with her location and a photo', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    ...LARGE_TEXT,
+    language: 'hi',
+    timezoneId: 'Asia/Kolkata',
+    permissions: ['geolocation'],
+    geolocation: { latitude: 26.851234, longitude: 80.946789 },
+  })
+  const guide = guideThrough(page, { language: 'hi', inspect: inspecting(page, 'member') })
+  const email = await guide.signIn(server)
+  await guide.basics({
+    accountType: 'सदस्य',
+    country: 'भारत',
+    city: ['लखनउ', 'लखनऊ, उत्तर प्रदेश'],
+    birthDate: ['१', 'जनवरी', '२०००'],
+    name: '  किरण   वर्मा ',
+    gender: 'महिला',
+  })
+  await guide.step('interests', async () => {
+    await guide.pick('interests', 'cricket', 'क्रिकेट')
+    await guide.pick('interests', 'फिल्म', 'फ़िल्में')
+  })
+  await guide.step('disabilities', async () => {
+    await expect(page.getByRole('main')).toContainText(guide.words.onboarding.whoSeesDisabilities)
+    await page.getByRole('switch').click()
+    await guide.pick('disabilities', 'नेत्रहीन', 'दृष्टिहीनता')
+  })
+  await guide.step('talk', () => page.getByRole('checkbox', { name: 'स्क्रीन रीडर' }).click())
+  await guide.step('bio', () => guide.box('मेरे बारे में').fill('मुझे क्रिकेट और हिंदी फ़िल्में पसंद हैं'))
+  await guide.step('photo', async () => {
+    const chooser = page.waitForEvent('filechooser')
+    await guide.button(guide.words.photos.choose).click()
+    const create = { width: 300, height: 400, channels: 3, background: '#2a6f77' } as const
+    const buffer = await sharp({ create }).jpeg().toBuffer()
+    await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer })
+    await guide.box(guide.words.photos.description).fill('चश्मा और छोटे बाल')
+  })
+  await guide.locate('आपकी अनुमानित लोकेशन मिल गई।')
+  const sent = page.waitForRequest((request) => request.url().endsWith('/api/users'))
+  await guide.finish()
+
+  expect((await sent).postDataJSON().geo).toEqual({ lat: 26.85, lng: 80.95 })
+  expect((await server.signIn(email)).user).toMatchObject({
+    role: 'member',
+    displayName: 'किरण वर्मा',
+    birthDate: '2000-01-01',
+    placeId: 'in-up-lucknow',
+    positionSource: 'device',
+    gender: 'woman',
+    lookingFor: 'friends',
+    interests: ['cricket', 'movies'],
+    disabilities: ['blind'],
+    hideDisabilities: true,
+    talkPreferences: ['screen_reader'],
+    bio: 'मुझे क्रिकेट और हिंदी फ़िल्में पसंद हैं',
+    photoUrl: expect.any(String),
+    photoDescription: 'चश्मा और छोटे बाल',
+    language: 'hi',
+  })
+})
+
+test('a caregiver in the US joins in English at 200% text, with two wards and no location', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    ...LARGE_TEXT,
+    theme: 'light',
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    permissions: [],
+  })
+  const guide = guideThrough(page, { inspect: inspecting(page, 'caregiver') })
+  const email = await guide.signIn(server)
+  await guide.basics({
+    accountType: 'Caregiver',
+    country: 'United States',
+    city: ['portland maine', 'Portland, Maine'],
+    birthDate: ['1', 'jan', '2000'],
+    name: 'Walter',
+    gender: 'Man',
+  })
+  await guide.skip('interests')
+  await guide.step('wards', async () => {
+    for (const [name, age] of Object.entries({ Eli: '24', Nora: '31' })) {
+      await guide.button('Add a person').click()
+      await guide.arriveAt('A person you care for')
+      await guide.box('Their name').fill(name)
+      await guide.box('Their age').fill(age)
+      await guide.radio('Prefer not to say').click()
+      await guide.pick('disabilities', 'autistic', 'Autism')
+      await page.getByRole('checkbox', { name: 'parent or guardian' }).click()
+      await guide.button('Done').click()
+      await guide.arriveAt('Who do you care for?')
+    }
+    await expect(page.getByRole('main')).toContainText('Nora, 31 years old, Managed by caregiver')
+  })
+  await guide.skip('talk', 'bio', 'photo')
+  await guide.locate(
+    'Location is not allowed, and that is fine. We will use the center of Portland.',
+  )
+  await guide.finish()
+
+  const walter = await server.signIn(email)
+  expect(walter.user).toMatchObject({
+    role: 'caregiver',
+    birthDate: '2000-01-01',
+    placeId: 'us-me-portland',
+    positionSource: 'city',
+    disabilities: [],
+  })
+  expect((await ok(walter.get('/wards'))).items).toMatchObject([
+    { displayName: 'Eli', age: 24, disabilities: ['autism'], managedByCaregiver: true },
+    { displayName: 'Nora', age: 31, disabilities: ['autism'], managedByCaregiver: true },
+  ])
+})
+
+test('a supporter in the US joins in Hindi at 200% text, far from the city they chose', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp({
+    ...LARGE_TEXT,
+    language: 'hi',
+    permissions: ['geolocation'],
+    geolocation: { latitude: 34.05, longitude: -118.24 },
+  })
+  const inspect = inspecting(page, 'supporter', ['location'])
+  const guide = guideThrough(page, { language: 'hi', inspect })
+  const email = await guide.signIn(server)
+  await guide.basics({
+    accountType: 'सहयोगी',
+    country: 'अमेरिका',
+    city: ['NYC', 'न्यूयॉर्क, न्यूयॉर्क'],
+    birthDate: ['29', '2', '1996'],
+    name: 'Sam',
+    gender: 'नॉन-बाइनरी',
+  })
+  await expect(page.getByRole('main')).toContainText('13 में से चरण 7')
+  await guide.skip('interests', 'talk', 'bio', 'photo')
+  await guide.locate('आप अभी न्यूयॉर्क से 200 किमी से ज़्यादा दूर हैं, इसलिए हम न्यूयॉर्क का केंद्र लेंगे।')
+  const sent = page.waitForRequest((request) => request.url().endsWith('/api/users'))
+  await guide.finish()
+
+  expect((await sent).postDataJSON().geo).toBeNull()
+  expect((await server.signIn(email)).user).toMatchObject({
+    role: 'supporter',
+    birthDate: '1996-02-29',
+    placeId: 'us-ny-new-york-city',
+    positionSource: 'city',
+  })
+})
