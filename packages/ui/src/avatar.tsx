@@ -57,7 +57,7 @@ export function Avatar({ name, uri, icon, size = 56, description }: AvatarProps)
       )}
       {uri && uri !== brokenUri ? (
         <Image
-          alt=''
+          accessibilityLabel=''
           source={{ uri }}
           recyclingKey={uri}
           onError={() => setBrokenUri(uri)}

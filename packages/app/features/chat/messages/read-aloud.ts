@@ -30,6 +30,8 @@ export function readAloud(key: string, text: string, country: string): void {
   pieces.forEach((piece, index) => {
     speak(piece, {
       language,
+      // iOS then manages the sound itself, whatever mode a call left the app's audio in.
+      useApplicationAudioSession: false,
       onDone: index === pieces.length - 1 ? endWith(undefined) : undefined,
       onError: endWith({ key, hasFailed: true }),
     })
