@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test'
+import { ok } from '../../../apps/server/tests/support/client'
+import { befriend } from '../../../apps/server/tests/support/people'
+import {
+  addWard,
+  ask,
+  CAREGIVER,
+  itemsOf,
+  joinAll,
+} from '../../../apps/server/tests/support/safety'
+import { expectAccessible } from '../support/accessibility'
+import { expect, test } from '../support/fixtures'
+import { LARGE_TEXT } from '../support/open-app'
+import { goOffline, goOnline, title } from '../support/page'
+
+const named = (displayName: string) => ({ displayName })
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true })
+const sections = (page: Page) => page.getByRole('main').getByRole('heading', { level: 2 })
+
+test('requests arrive live, and are accepted, declined and cancelled', async ({
+  server,
+  openApp,
+}) => {
+  const [me, asha, ravi, kiran] = await joinAll(
+    server,
+    {},
+    named('Asha'),
+    named('Ravi'),
+    named('Kiran'),
+  )
+  const page = await openApp({ as: me, path: '/requests' })
+  await expect(sections(page)).toHaveText('No requests yet')
+
+  await Promise.all([ask(asha, me), ask(ravi, me), ask(me, kiran)])
+  await expect(sections(page)).toHaveText(['Received (2)', 'Sent (1)'])
+  await expect(page.getByRole('tab', { name: 'Requests, 2 waiting' })).toBeVisible()
+  await expectAccessible(page)
+
+  await button(page, 'Decline the request from Ravi').click()
+  await expect(page.getByRole('alert')).toHaveText('You declined the request from Ravi.')
+  await expect(title(page)).toBeFocused()
+  await button(page, 'Cancel request to Kiran').click()
+  await expect(sections(page)).toHaveText(['Received (1)'])
+  await button(page, 'Accept the request from Asha').click()
+  await expect(page.getByRole('alert')).toHaveText('You and Asha are buddies.')
+  await expect(sections(page)).toHaveText(['Buddies (1)'])
+  await expect(page.getByRole('tab', { name: 'Requests', exact: true })).toBeVisible()
+  expect(await itemsOf(ravi, '/connections')).toMatchObject([{ state: 'declined' }])
+  expect(await itemsOf(kiran, '/connections')).toMatchObject([{ state: 'cancelled' }])
+
+  await page.getByRole('listitem').getByRole('button', { name: 'Message Asha' }).click()
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible()
+})
+
+test('a profile leads from a request to a friendship and out of it', async ({
+  server,
+  openApp,
+}) => {
+  const [me, asha] = await joinAll(server, {}, named('Asha'))
+  const page = await openApp({ as: me, path: `/profiles/${asha.id}` })
+  const focused = page.locator(':focus')
+  await button(page, 'Send buddy request').click()
+  await expect(focused).toContainText('Request sent. You can chat when Asha accepts.')
+
+  await ask(asha, me)
+  await expect(button(page, 'Message Asha')).toBeVisible()
+  await button(page, 'End friendship with Asha').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'End friendship' }).click()
+  await expect(focused).toContainText('The friendship with Asha has ended.')
+
+  await button(page, 'Send buddy request').click()
+  await expect(button(page, 'Cancel request to Asha')).toBeVisible()
+  const [request] = await itemsOf(asha, '/connections?state=pending')
+  await ok(asha.patch(`/connections/${request.id}`, { state: 'declined' }))
+  await button(page, 'Send buddy request').click()
+  await expect(page.getByRole('alert')).toHaveText(
+    'You cannot send this person another request yet.',
+  )
+})
+
+test('an answer given offline waits, and is sent on reconnecting', async ({ server, openApp }) => {
+  const [me, asha] = await joinAll(server, {}, named('Asha'))
+  await ask(asha, me)
+  const page = await openApp({ as: me, path: '/requests' })
+  await expect(sections(page)).toHaveText(['Received (1)'])
+  await goOffline(page)
+  await button(page, 'Accept the request from Asha').click()
+  await expect(button(page, /^Asha,.*Your choice is waiting to be sent/)).toBeVisible()
+  await expect(page.getByRole('tab', { name: 'Requests', exact: true })).toBeVisible()
+
+  await goOnline(page)
+  await expect(sections(page)).toHaveText(['Buddies (1)'])
+  await expect(page.getByText('Your choice is saved.').and(page.getByRole('alert'))).toBeHidden()
+  expect(await itemsOf(asha, '/connections')).toMatchObject([{ state: 'accepted' }])
+})
+
+test('a deleted buddy is "Deleted user", also in the saved copy', async ({ server, openApp }) => {
+  const [me, leaver] = await joinAll(server, {}, named('Leaving Soon'))
+  await befriend(me, leaver)
+  const page = await openApp({ as: me, path: '/requests' })
+  await expect(button(page, 'Message Leaving Soon')).toBeVisible()
+
+  await ok(leaver.delete('/users/me'))
+  await expect(button(page, 'Report Deleted user')).toBeVisible()
+  expect(await page.getByRole('main').ariaSnapshot()).not.toContain('Leaving')
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Deleted user')
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('Leaving')
+})
+
+test('a caregiver sees whose request it is, in Hindi and at 200%', async ({ server, openApp }) => {
+  const [me, asha, ravi] = await joinAll(
+    server,
+    { ...CAREGIVER, language: 'hi' },
+    named('आशा'),
+    named('रवि'),
+  )
+  await Promise.all([ask(asha, await addWard(me, 'अर्जुन')), befriend(me, ravi)])
+  const page = await openApp({
+    as: me,
+    path: '/requests',
+    language: 'hi',
+    theme: 'light',
+    ...LARGE_TEXT,
+  })
+  await expect(button(page, /^आशा,.*अर्जुन के लिए अनुरोध/)).toBeVisible()
+  await expectAccessible(page)
+
+  await button(page, /^आशा,/).click()
+  await button(page, 'आशा का अनुरोध स्वीकार करें').click()
+  await expect(page.locator(':focus')).toContainText('अर्जुन और आशा दोस्त हैं।')
+  await expectAccessible(page)
+})

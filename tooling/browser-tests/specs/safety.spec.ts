@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test'
+import { befriend } from '../../../apps/server/tests/support/people'
+import { ask, block, itemsOf, joinAll } from '../../../apps/server/tests/support/safety'
+import { expectAccessible } from '../support/accessibility'
+import { expect, test } from '../support/fixtures'
+import { LARGE_TEXT } from '../support/open-app'
+import { announcements, goOffline, goOnline } from '../support/page'
+
+const RAVI = { displayName: 'Ravi' }
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
+
+test('a block made offline holds at once, and is sent later', async ({ server, openApp }) => {
+  const [me, ravi] = await joinAll(server, {}, RAVI)
+  await befriend(ravi, me)
+  const page = await openApp({ as: me, path: '/requests' })
+  await button(page, 'Message Ravi').click()
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible()
+  await button(page, 'Back').click()
+  await goOffline(page)
+
+  await button(page, 'Block Ravi').click()
+  await button(page, 'Block').click()
+  await expect(announcements(page)).toContainText('Ravi is blocked.')
+  await expect(page.getByRole('heading', { name: 'No requests yet' })).toBeVisible()
+  await page.getByRole('tab', { name: 'Chats' }).click()
+  await page.getByRole('button', { name: /^Ravi/ }).click()
+  await expect(page.getByRole('alert').filter({ hasText: 'This chat is closed.' })).toBeVisible()
+  expect(await itemsOf(me, '/blocks')).toEqual([])
+
+  await goOnline(page)
+  await expect.poll(() => itemsOf(me, '/blocks')).toMatchObject([{ blockedId: ravi.id }])
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeHidden()
+})
+
+test('the Report sheet keeps what was typed, and offers to block too', async ({
+  server,
+  openApp,
+}) => {
+  const [me, ravi] = await joinAll(server, {}, RAVI)
+  await ask(ravi, me)
+  const page = await openApp({ as: me, path: '/requests' })
+  const sheet = page.getByRole('dialog', { name: 'Report Ravi' })
+  const note = sheet.getByRole('textbox', { name: 'Note (optional)' })
+  await button(page, 'Report Ravi').click()
+  await expect(sheet).toContainText('a copy of this profile and the last 20 messages')
+
+  await note.fill('x'.repeat(501))
+  await button(page, 'Send report').click()
+  await expect(sheet.getByRole('alert')).toHaveText([
+    'Choose a reason.',
+    'Use 500 characters or fewer.',
+  ])
+  await expectAccessible(page)
+  await note.fill('Wants gift cards')
+  await page.keyboard.press('Escape')
+  await expect(button(page, 'Report Ravi')).toBeFocused()
+  await button(page, 'Report Ravi').click()
+  await expect(note).toHaveValue('Wants gift cards')
+
+  await sheet.getByRole('radio', { name: 'Asking for money' }).click()
+  await button(page, 'Send report').click()
+  await expect(sheet.getByRole('heading', { name: 'Your report is sent' })).toBeFocused()
+  await expect(sheet).toContainText('call your bank, and then 1930')
+  await button(page, 'Block Ravi too').click()
+  await expect(page.getByRole('heading', { name: 'No requests yet' })).toBeVisible()
+  await expect.poll(() => itemsOf(me, '/blocks')).toMatchObject([{ blockedId: ravi.id }])
+})
+
+test('a report can be sent in Hindi at 200% text', async ({ server, openApp }) => {
+  const [me, ravi] = await joinAll(server, { language: 'hi' }, { displayName: 'रवि' })
+  await ask(ravi, me)
+  const page = await openApp({
+    as: me,
+    path: '/requests',
+    language: 'hi',
+    theme: 'light',
+    ...LARGE_TEXT,
+  })
+  await button(page, 'रवि को रिपोर्ट करें').click()
+  await page.getByRole('radio', { name: 'परेशान करना' }).click()
+  await expectAccessible(page)
+  await button(page, 'रिपोर्ट भेजें').click()
+  await expect(page.getByRole('heading', { name: 'आपकी रिपोर्ट भेज दी गई है' })).toBeVisible()
+  await expectAccessible(page)
+})
+
+test('the blocked list names each person, and unblocks', async ({ server, openApp }) => {
+  const [me, ravi] = await joinAll(server, {}, RAVI)
+  await block(me, ravi)
+  const page = await openApp({ as: me, path: '/settings/blocked' })
+  await expect(button(page, 'Report Ravi')).toBeVisible()
+  await expectAccessible(page)
+
+  await button(page, 'Unblock Ravi').click()
+  await expect(page.getByRole('dialog')).toContainText('This does not make you buddies.')
+  await button(page, 'Unblock').click()
+  await expect(page.getByRole('alert')).toHaveText('Ravi is no longer blocked.')
+  await expect(page.getByRole('heading', { name: 'You have not blocked anyone' })).toBeVisible()
+  expect(await itemsOf(me, '/blocks')).toEqual([])
+})
