@@ -149,7 +149,14 @@ describe('to the blocked person, the blocker looks as a suspended account does',
     const ward = await addWard(other)
     const photo = await paintPhoto(other, 'red')
     const paths = [`/users/${other.id}`, `/users/${ward.id}`, photo]
-    paths.push('/connections', '/channels', '/groups', '/groups/invitations', '/blocks')
+    paths.push(
+      '/connections',
+      '/connections/past',
+      '/channels',
+      '/groups',
+      '/groups/invitations',
+      '/blocks',
+    )
     let connectionId: string = randomUUID()
     if (relation === 'asked') connectionId = (await ask(reader, other)).id
     if (relation === 'buddy') {
@@ -158,6 +165,7 @@ describe('to the blocked person, the blocker looks as a suspended account does',
       await other.say(channelId, 'Hello')
       await ask(other, reader, ward.id)
       const [shared, invited] = [await formGroup(reader, other), await formGroup(other)]
+      await other.say(shared.channelId, 'Hello, group')
       await ok(other.post(`/groups/${invited.id}/invitations`, { userId: reader.id }))
       paths.push(`/groups/${shared.id}`, `/groups/${invited.id}`, `/groups/${shared.id}/invitees`)
       for (const id of [channelId, shared.channelId]) {
@@ -209,6 +217,9 @@ describe('hiding is no shield from a report or a block', () => {
     await hide(hider, asked)
     if (hide === ways['blocked first']) await hide(hider, stranger)
 
+    expect(await itemsOf(asked, '/connections/past')).toMatchObject([
+      { person: { id: ward.id, hasProfile: false } },
+    ])
     expect(await strike(asked, ward)).toMatchObject(STRUCK)
     const nobody = await strike(stranger, { id: randomUUID() })
     expect(nobody).toMatchObject([{ status: 404 }, { status: 404 }])

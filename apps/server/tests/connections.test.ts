@@ -163,6 +163,18 @@ test('either buddy can end a friendship, and a new one reopens the same chat', a
   expect(await itemsOf(asha, '/connections?state=accepted')).toEqual([])
 })
 
+test('the past lists each person once, until there is a request with them again', async () => {
+  const [asha, ravi, kiran] = await joinAll(server, {}, {}, {})
+  for (const asker of [ravi, ravi, kiran])
+    await ok(answer(asker, await ask(asker, asha), 'cancelled'))
+  const first = await ok(asha.get('/connections/past?limit=1'))
+  const rest = await itemsOf(asha, `/connections/past?cursor=${first.nextCursor}`)
+  expect([...first.items, ...rest].map(({ person }) => person.id)).toEqual([kiran.id, ravi.id])
+
+  await ask(asha, kiran)
+  expect(await itemsOf(asha, '/connections/past')).toMatchObject([{ person: { id: ravi.id } }])
+})
+
 test('a connection joins two profiles, so a ward has buddies and chats of their own', async () => {
   const [caregiver, ravi] = await joinAll(server, { ...CAREGIVER, displayName: 'Mohan' }, {})
   const ward = await addWard(caregiver, 'Arjun')

@@ -3,7 +3,7 @@ import type { List } from '@saathi/core/api/schemas'
 import type { ConnectionState, Direction } from '@saathi/core/connections/schemas'
 import { channelMembers, channels } from '@saathi/db/schema/channels'
 import { connections } from '@saathi/db/schema/connections'
-import { and, eq, gt, inArray, not, or, type SQL, sql } from 'drizzle-orm'
+import { and, desc, eq, gt, inArray, not, or, type SQL, sql } from 'drizzle-orm'
 import { isBlockedEitherWay } from './access'
 import { type Db, only } from './db'
 import { readPage } from './paging'
@@ -62,6 +62,28 @@ export function listConnections(
   )
   const keyset = { time: connections.createdAt, id: connections.id, first: 'newest' } as const
   return readPage(db.select().from(connections), filter, keyset, query)
+}
+
+/** For each other profile its last connection, where that is over or hidden from this user. */
+export function listPastRequests(
+  db: Db,
+  viewerId: string,
+  query: PageQuery,
+): Promise<List<{ id: string; profileId: string; createdAt: Date }>> {
+  const { id, createdAt } = connections
+  const profileId = sql<string>`
+    case when ${fromUserId} = ${viewerId} then ${toProfileId} else ${fromProfileId} end`.as(
+    'profile_id',
+  )
+  const isShown = sql<boolean>`${isLive} and ${isKnownTo(viewerId)}`.as('is_shown')
+  const last = db
+    .selectDistinctOn([profileId], { id, createdAt, profileId, isShown })
+    .from(connections)
+    .where(involves(viewerId))
+    .orderBy(profileId, desc(isShown), desc(createdAt))
+    .as('last')
+  const keyset = { time: last.createdAt, id: last.id, first: 'newest' } as const
+  return readPage(db.select().from(last), not(last.isShown), keyset, query)
 }
 
 export function countPendingRequests(db: Db, userId: string): Promise<number> {

@@ -66,9 +66,13 @@ test('the Report sheet keeps what was typed, and offers to block too', async ({
   await expect.poll(() => itemsOf(me, '/blocks')).toMatchObject([{ blockedId: ravi.id }])
 })
 
-test('a report can be sent in Hindi at 200% text', async ({ server, openApp }) => {
+test('someone who asked and then blocked can be reported, in Hindi at 200%', async ({
+  server,
+  openApp,
+}) => {
   const [me, ravi] = await joinAll(server, { language: 'hi' }, { displayName: 'रवि' })
   await ask(ravi, me)
+  await block(ravi, me)
   const page = await openApp({
     as: me,
     path: '/requests',
@@ -76,6 +80,9 @@ test('a report can be sent in Hindi at 200% text', async ({ server, openApp }) =
     theme: 'light',
     ...LARGE_TEXT,
   })
+  await button(page, 'पुराने अनुरोध').click()
+  await expect(button(page, 'रवि को ब्लॉक करें')).toBeVisible()
+  await expectAccessible(page)
   await button(page, 'रवि को रिपोर्ट करें').click()
   await page.getByRole('radio', { name: 'परेशान करना' }).click()
   await expectAccessible(page)

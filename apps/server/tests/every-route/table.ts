@@ -80,6 +80,7 @@ export async function routeTable(ids: Json): Promise<Record<string, Row>> {
     'GET /users/:id': hidden(ids.owner, ['buddy', 200], { statuses: users(200, 404, 404) }),
     'GET /wards': own(),
     'GET /connections': own(),
+    'GET /connections/past': own(),
     'GET /blocks': own(),
     'GET /channels': own(),
     'GET /channels/:id': hidden(ids.channel, ['owner', 200]),

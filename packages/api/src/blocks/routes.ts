@@ -4,10 +4,10 @@ import { deleteBlock, insertBlock, listBlocks, movePhotos } from '@saathi/querie
 import { endConnectionsBetween } from '@saathi/queries/connections'
 import { isContact } from '@saathi/queries/contacts'
 import { voidInvitationsBetween } from '@saathi/queries/group-invitations'
-import { findPerson, loadPeople } from '@saathi/queries/people'
+import { findPerson } from '@saathi/queries/people'
 import { announceClosedChats, VISIBILITY_TOPICS } from '../connections/announce'
 import type { Context } from '../context'
-import { toPerson } from '../people/present'
+import { withPeople } from '../people/with-people'
 import { announceChange } from '../profiles/own'
 import { loadTarget } from './target'
 
@@ -37,17 +37,8 @@ export function registerBlocks(context: Context): void {
   })
 
   serve(listBlocksRoute, async ({ viewer, query }) => {
-    const { items, nextCursor } = await listBlocks(db, viewer.id, query)
-    const profileIds = items.map(({ profileId }) => profileId)
-    const people = await loadPeople(db, viewer.id, profileIds)
-    return {
-      nextCursor,
-      items: items.flatMap(({ id, profileId, createdAt }) => {
-        const person = people.get(profileId)
-        if (!person) return []
-        return { blockedId: id, person: toPerson(person), createdAt: createdAt.toISOString() }
-      }),
-    }
+    const page = await withPeople(db, viewer.id, await listBlocks(db, viewer.id, query))
+    return { ...page, items: page.items.map((block) => ({ ...block, blockedId: block.id })) }
   })
 
   serve(unblockRoute, async ({ viewer, params }) => {

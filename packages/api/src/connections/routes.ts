@@ -1,12 +1,14 @@
 import {
   answerConnectionRoute,
   listConnectionsRoute,
+  listPastRequestsRoute,
   sendRequestRoute,
 } from '@saathi/core/connections/routes'
 import type { Connection } from '@saathi/core/connections/schemas'
-import { listConnections, listFriendships } from '@saathi/queries/connections'
+import { listConnections, listFriendships, listPastRequests } from '@saathi/queries/connections'
 import { listContactIds } from '@saathi/queries/contacts'
 import type { Context } from '../context'
+import { withPeople } from '../people/with-people'
 import { announceChanges, announceClosedChats, notifyOf, VISIBILITY_TOPICS } from './announce'
 import { presentConnection, presentConnections } from './present'
 import { answerConnection, type Outcome, sendRequest } from './requests'
@@ -32,6 +34,10 @@ export function registerConnections(context: Context): void {
     const { items, nextCursor } = await listConnections(db, viewer.id, query)
     return { items: await presentConnections(db, viewer.id, items), nextCursor }
   })
+
+  serve(listPastRequestsRoute, async ({ viewer, query }) =>
+    withPeople(db, viewer.id, await listPastRequests(db, viewer.id, query)),
+  )
 
   const tellContacts = async (userId: string): Promise<void> =>
     hub.changed(await listContactIds(db, userId), ...VISIBILITY_TOPICS)

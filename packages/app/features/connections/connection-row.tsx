@@ -9,9 +9,9 @@ import { AnswerButtons } from './answer-buttons'
 import { type Answered, useAnswer, type WriteEvents } from './use-connection-writes'
 import { kindOf } from './words'
 
-type ConnectionRowProps = WriteEvents<Answered> & { connection: Connection }
+type ConnectionRowProps = WriteEvents<Answered> & { connection: Connection; onBlocked: () => void }
 
-export function ConnectionRow({ connection, ...events }: ConnectionRowProps): ReactNode {
+export function ConnectionRow({ connection, onBlocked, ...events }: ConnectionRowProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const write = useAnswer(connection, events)
@@ -27,7 +27,7 @@ export function ConnectionRow({ connection, ...events }: ConnectionRowProps): Re
         <>
           <AnswerButtons isCompact connection={connection} write={write} />
           <Wrap columnGap={0} maxWidth='100%'>
-            <SafetyActions isCompact person={person} />
+            <SafetyActions isCompact person={person} onBlocked={onBlocked} />
           </Wrap>
         </>
       }

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { Connection } from '@saathi/core/connections/schemas'
+import { announce } from '@saathi/ui/announce'
 import { Banner } from '@saathi/ui/banner'
 import { Button } from '@saathi/ui/button'
 import { EmptyState } from '@saathi/ui/empty-state'
 import { Heading } from '@saathi/ui/heading'
 import { List } from '@saathi/ui/list'
-import { YStack } from '@saathi/ui/stacks'
+import { Divider, YStack } from '@saathi/ui/stacks'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -16,6 +17,7 @@ import { useAppNavigation } from '../../navigation/hooks'
 import { errorMessage } from '../../utils/errors'
 import { ConnectionRow } from './connection-row'
 import { MessageButton } from './message-button'
+import { PastRequests } from './past-requests'
 import type { Answered } from './use-connection-writes'
 import { useConnections } from './use-connections'
 import { type Kind, kindOf, outcomeSentence } from './words'
@@ -43,7 +45,7 @@ function Outcome({ outcome }: { outcome: Answered | Error }): ReactNode {
   const name = words.name(before.person)
   const channelId = answer === 'accepted' && after !== 'queued' && after.channelId
   return (
-    <Banner tone={after === 'queued' ? 'info' : 'success'} message={outcomeSentence(outcome, name)}>
+    <Banner tone='success' message={outcomeSentence(outcome, name)}>
       {channelId ? <MessageButton isCompact channelId={channelId} name={name} /> : null}
     </Banner>
   )
@@ -59,18 +61,27 @@ export function ConnectionsScreen(): ReactNode {
   if (!useIsFocused() && outcome) setOutcome(undefined)
 
   const onDone = (answered: Answered): void => {
-    setOutcome(answered)
+    // The row itself says that an answer is waiting, for as long as that is true.
+    if (answered.after === 'queued') announce(t('connections.queued'))
+    setOutcome(answered.after === 'queued' ? undefined : answered)
     setAnswers((count) => count + 1)
   }
 
   const renderEntry = ({ connection, heading }: Entry): ReactElement => (
     <YStack>
-      {heading && (
+      {heading ? (
         <YStack paddingHorizontal='lg' paddingTop='md' paddingBottom='xxs'>
           <Heading>{t(`connections.section.${heading.kind}`, { total: heading.count })}</Heading>
         </YStack>
+      ) : (
+        <Divider marginHorizontal='lg' marginBottom='xxs' />
       )}
-      <ConnectionRow key={connection.id} {...{ connection, onDone }} onError={setOutcome} />
+      <ConnectionRow
+        key={connection.id}
+        {...{ connection, onDone }}
+        onError={setOutcome}
+        onBlocked={() => setOutcome(undefined)}
+      />
     </YStack>
   )
 
@@ -99,6 +110,7 @@ export function ConnectionsScreen(): ReactNode {
         keyOf={({ connection }) => connection.id}
         renderItem={renderEntry}
         header={<RetryBanner query={query} />}
+        footer={query.data ? <PastRequests /> : null}
         empty={empty}
       />
     </Page>

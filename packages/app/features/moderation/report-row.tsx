@@ -3,6 +3,7 @@ import type { Report } from '@saathi/core/moderation/schemas'
 import { Button } from '@saathi/ui/button'
 import { Facts } from '@saathi/ui/facts'
 import { Row } from '@saathi/ui/row'
+import { Wrap } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
 import Ban from 'lucide-react-native/icons/ban'
 import FileText from 'lucide-react-native/icons/file-text'
@@ -47,23 +48,25 @@ export function ReportRow({ report, busyAction, onAction, onEvidence }: ReportRo
     <>
       <Button
         isCompact
-        variant='secondary'
+        variant='quiet'
         icon={FileText}
         label={t('moderation.evidence.open')}
         spokenLabel={t('moderation.evidence.title', { name })}
         onPress={onEvidence}
       />
-      {actionsLeft(report).map((action) => (
-        <Button
-          key={action}
-          isCompact
-          variant={action === 'suspended' ? 'danger' : 'secondary'}
-          label={t(`moderation.action.${action}`)}
-          spokenLabel={t(`moderation.actionName.${action}`, { name })}
-          isBusy={action === busyAction}
-          onPress={() => onAction(action)}
-        />
-      ))}
+      <Wrap maxWidth='100%'>
+        {actionsLeft(report).map((action) => (
+          <Button
+            key={action}
+            isCompact
+            variant={action === 'suspended' ? 'danger' : 'secondary'}
+            label={t(`moderation.action.${action}`)}
+            spokenLabel={t(`moderation.actionName.${action}`, { name })}
+            isBusy={action === busyAction}
+            onPress={() => onAction(action)}
+          />
+        ))}
+      </Wrap>
     </>
   )
   const sentence = [name, ...facts.map(({ label }) => label), note, ...history].filter(Boolean)

@@ -2,6 +2,8 @@ import type { Report } from '@saathi/core/moderation/schemas'
 import { usePersonWords } from '../../components/use-person-words'
 import { useCalendar } from '../chat/use-calendar'
 
+const DAYS_WITHOUT_YEAR = 180
+
 type ReportWords = { targetName: (report: Report) => string; when: (instant: string) => string }
 
 export function useReportWords(): ReportWords {
@@ -10,6 +12,10 @@ export function useReportWords(): ReportWords {
   return {
     // The copy comes first, so that a new name or a deletion does not hide who was reported.
     targetName: ({ evidence, target }) => evidence.profile?.displayName || name(target),
-    when: (instant) => `${calendar.longDate(instant)}, ${calendar.time(instant)}`,
+    when: (instant) => {
+      const date =
+        calendar.daysAgo(instant) < DAYS_WITHOUT_YEAR ? calendar.shortDate : calendar.longDate
+      return `${date(instant)}, ${calendar.time(instant)}`
+    },
   }
 }

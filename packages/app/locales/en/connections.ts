@@ -43,6 +43,12 @@ export const connections = {
     cancelled: 'You cancelled the request to {{name}}.',
     ended: 'The friendship with {{name}} has ended.',
   },
+  past: {
+    title: 'Earlier requests',
+    hint: 'These requests and friendships are over. You can still block or report these people.',
+    empty: 'You have no earlier requests.',
+    more: 'Show more',
+  },
   waiting: 'Your choice is waiting to be sent',
   queued: 'Your choice is saved. We will send it as soon as we can connect.',
   requestQueued: 'Your request is saved. We will send it as soon as we can connect.',

@@ -3,7 +3,7 @@ import { pageQuerySchema } from '../api/paging'
 import { defineRoute } from '../api/route'
 import { idParamsSchema, idSchema, listOf } from '../api/schemas'
 import { ANSWERS } from './rules'
-import { CONNECTION_STATES, connectionSchema, DIRECTIONS } from './schemas'
+import { CONNECTION_STATES, connectionSchema, DIRECTIONS, pastRequestSchema } from './schemas'
 
 export const sendRequestRoute = defineRoute({
   method: 'POST',
@@ -22,6 +22,14 @@ export const listConnectionsRoute = defineRoute({
     direction: z.enum(DIRECTIONS).optional(),
   }),
   response: listOf(connectionSchema),
+})
+
+export const listPastRequestsRoute = defineRoute({
+  method: 'GET',
+  path: '/connections/past',
+  summary: 'The people of requests and friendships that are over, who can still be reported',
+  query: pageQuerySchema,
+  response: listOf(pastRequestSchema),
 })
 
 export const answerConnectionRoute = defineRoute({

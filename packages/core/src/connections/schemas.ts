@@ -27,3 +27,11 @@ export const connectionSchema = z.object({
   createdAt: instantSchema,
 })
 export type Connection = z.infer<typeof connectionSchema>
+
+/** Someone's last request with the reader, with no word of how it ended. */
+export const pastRequestSchema = z.object({
+  id: z.string(),
+  person: personSchema,
+  createdAt: instantSchema,
+})
+export type PastRequest = z.infer<typeof pastRequestSchema>
