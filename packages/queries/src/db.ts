@@ -1,5 +1,5 @@
 import type { Db } from '@saathi/db/types'
-import { type SQL, type SQLWrapper, sql } from 'drizzle-orm'
+import { type Placeholder, type SQL, type SQLWrapper, sql } from 'drizzle-orm'
 
 export type { Db }
 
@@ -7,8 +7,18 @@ export type { Db }
 export type IdSource = string | SQLWrapper
 
 /** Matches a list of any length with one parameter. */
-export function isAnyOf(column: SQLWrapper, ids: readonly string[]): SQL {
+export function isAnyOf(column: SQLWrapper, ids: readonly string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`
+}
+
+/** For statements that nearly every call runs: building and planning cost more than running them. */
+export function oncePerHandle<Statement>(prepare: (db: Db) => Statement): (db: Db) => Statement {
+  const statements = new WeakMap<Db, Statement>()
+  return (db) => {
+    const statement = statements.get(db) ?? prepare(db)
+    statements.set(db, statement)
+    return statement
+  }
 }
 
 /** The row of a statement that always gives exactly one. */

@@ -4,7 +4,7 @@ import { users } from '@saathi/db/schema/users'
 import { eq, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { maySee } from './access'
-import { type Db, isAnyOf } from './db'
+import { type Db, isAnyOf, oncePerHandle } from './db'
 import type { ProfileRow, UserRow } from './users'
 
 export type PersonRow = {
@@ -19,25 +19,30 @@ export type PersonRow = {
 
 const ownProfile = alias(profiles, 'own_profile')
 
+const selectPeople = oncePerHandle((db) =>
+  db
+    .select({
+      profile: profiles,
+      user: users,
+      ownerName: ownProfile.displayName,
+      isDeleted: sql<boolean>`${accounts.deletedAt} is not null or ${profiles.removedAt} is not null`,
+      isVisible: sql<boolean>`${profiles.removedAt} is null and ${maySee(sql.placeholder('viewerId'), users.id)}`,
+    })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .innerJoin(accounts, eq(accounts.id, profiles.userId))
+    .innerJoin(ownProfile, eq(ownProfile.id, profiles.userId))
+    .where(isAnyOf(profiles.id, sql.placeholder('profileIds')))
+    .prepare('load_people'),
+)
+
 /** Any number of profiles in one query, each with whether this viewer may see it. */
 export async function loadPeople(
   db: Db,
   viewerId: string,
   profileIds: readonly string[],
 ): Promise<Map<string, PersonRow>> {
-  const rows = await db
-    .select({
-      profile: profiles,
-      user: users,
-      ownerName: ownProfile.displayName,
-      isDeleted: sql<boolean>`${accounts.deletedAt} is not null or ${profiles.removedAt} is not null`,
-      isVisible: sql<boolean>`${profiles.removedAt} is null and ${maySee(viewerId, users.id)}`,
-    })
-    .from(profiles)
-    .innerJoin(users, eq(users.id, profiles.userId))
-    .innerJoin(accounts, eq(accounts.id, profiles.userId))
-    .innerJoin(ownProfile, eq(ownProfile.id, profiles.userId))
-    .where(isAnyOf(profiles.id, profileIds))
+  const rows = await selectPeople(db).execute({ viewerId, profileIds })
   return new Map(rows.map((row) => [row.profile.id, row]))
 }
 

@@ -3,7 +3,7 @@ import { grants, sessions } from '@saathi/db/schema/sessions'
 import { users } from '@saathi/db/schema/users'
 import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm'
 import type { AccountRow } from './accounts'
-import { type Db, only } from './db'
+import { type Db, oncePerHandle, only } from './db'
 import type { UserRow } from './users'
 
 export type GrantRow = typeof grants.$inferSelect
@@ -17,18 +17,27 @@ export async function insertGrant(db: Db, grant: typeof grants.$inferInsert): Pr
   await db.insert(grants).values(grant)
 }
 
-export async function findBearer(
-  db: Db,
-  token: 'accessHash' | 'refreshHash',
-  hash: string,
-): Promise<Bearer | undefined> {
-  const [bearer] = await db
-    .select({ grant: grants, account: accounts, user: users })
-    .from(grants)
-    .innerJoin(sessions, eq(sessions.id, grants.sessionId))
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .leftJoin(users, eq(users.id, accounts.id))
-    .where(eq(grants[token], hash))
+type Token = 'accessHash' | 'refreshHash'
+
+const selectBearerBy = (token: Token) =>
+  oncePerHandle((db) =>
+    db
+      .select({ grant: grants, account: accounts, user: users })
+      .from(grants)
+      .innerJoin(sessions, eq(sessions.id, grants.sessionId))
+      .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+      .leftJoin(users, eq(users.id, accounts.id))
+      .where(eq(grants[token], sql.placeholder('hash')))
+      .prepare(`find_bearer_by_${token}`),
+  )
+
+const selectBearer = {
+  accessHash: selectBearerBy('accessHash'),
+  refreshHash: selectBearerBy('refreshHash'),
+}
+
+export async function findBearer(db: Db, token: Token, hash: string): Promise<Bearer | undefined> {
+  const [bearer] = await selectBearer[token](db).execute({ hash })
   return bearer
 }
 
