@@ -31,6 +31,7 @@ function PlaceQuestion({ form, draft, next }: Onboarding): ReactNode {
         {(field) => (
           <CountryField
             {...field}
+            isLabelHidden
             onChange={(country) => {
               if (country !== field.value) form.setValue('place', null)
               field.onChange(country)

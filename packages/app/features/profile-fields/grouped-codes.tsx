@@ -1,7 +1,9 @@
 import { announce } from '@saathi/ui/announce'
+import { Button } from '@saathi/ui/button'
 import { CheckboxGroup } from '@saathi/ui/choice-group'
 import { Field } from '@saathi/ui/field'
 import { FieldError } from '@saathi/ui/field-error'
+import { focusOn } from '@saathi/ui/focus'
 import type { IconSource } from '@saathi/ui/icon'
 import { YStack } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
@@ -38,6 +40,7 @@ export function GroupedCodes<Code extends string, Group extends string>({
 }: GroupedCodesProps<Code, Group>): ReactNode {
   const { t } = useTranslation()
   const language = useLanguage()
+  const input = useFocusedInput(props.ref)
   const [typed, setTyped] = useState('')
   const [refusedIn, setRefusedIn] = useState<string>()
   const filter = useMemo(() => createCodeFilter(entries), [entries])
@@ -48,6 +51,12 @@ export function GroupedCodes<Code extends string, Group extends string>({
   const countOf = (count: number): string =>
     max ? t('profileFields.chosenOf', { chosen: count, max }) : t('profileFields.chosen', { count })
   useAnnounced(outcome)
+
+  function showAll(): void {
+    setTyped('')
+    // The pressed button goes away. This moves the cursor to the box without raising a keyboard.
+    focusOn(input)
+  }
 
   function renderChips(name: string, codes: Code[]): ReactNode {
     function change(next: Code[]): void {
@@ -94,7 +103,7 @@ export function GroupedCodes<Code extends string, Group extends string>({
         </Text>
       ) : null}
       <Field
-        ref={useFocusedInput(props.ref)}
+        ref={input}
         label={t(`profileFields.${kind}.find`)}
         hint={props.hint}
         value={typed}
@@ -109,6 +118,19 @@ export function GroupedCodes<Code extends string, Group extends string>({
       <FieldError message={fieldMessage(props.error, { max })} />
       {matches?.length === 0 && <Text>{outcome}</Text>}
       {matches && matches.length > 0 && renderChips(t(`profileFields.${kind}.label`), matches)}
+      {matches && value.length > 0 && (
+        <Text size='small' tone='limeText'>
+          {t('profileFields.soFar', { list: value.map(labelOf).join(', ') })}
+        </Text>
+      )}
+      {matches && (
+        <Button
+          isCompact
+          variant='secondary'
+          label={t(`profileFields.${kind}.showAll`)}
+          onPress={showAll}
+        />
+      )}
       {!matches && <YStack>{(Object.keys(groups) as Group[]).map(renderGroup)}</YStack>}
     </YStack>
   )

@@ -3,10 +3,15 @@ import type { Place } from '@saathi/core/places/schemas'
 import { MAX_KM_FROM_CITY, settlePosition } from '@saathi/core/profiles/position'
 import { Banner } from '@saathi/ui/banner'
 import { RadioGroup } from '@saathi/ui/choice-group'
-import { YStack } from '@saathi/ui/stacks'
+import { Icon } from '@saathi/ui/icon'
+import { XStack, YStack } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
+import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import Building from 'lucide-react-native/icons/building'
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import Radar from 'lucide-react-native/icons/radar'
+import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { FieldProps } from './field-props'
@@ -20,6 +25,27 @@ type Status = 'finding' | 'found' | 'far' | PositionFailure
 type LocationFieldProps = FieldProps<Position | null | undefined, Position | null> & {
   /** Given the centre, a position that is too far from it is dropped here and never sent. */
   place: Place & { centre?: Position }
+}
+
+const REASONS = [
+  ['near', Users],
+  ['rough', Radar],
+  ['hidden', EyeOff],
+] as const
+
+function Reasons(): ReactNode {
+  const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
+  return (
+    <YStack gap='sm'>
+      {REASONS.map(([reason, icon]) => (
+        <XStack key={reason} gap='md'>
+          {!isNarrow && <Icon icon={icon} size={22} tone='accent' />}
+          <Text flex={1}>{t(`profileFields.location.why.${reason}`)}</Text>
+        </XStack>
+      ))}
+    </YStack>
+  )
 }
 
 export function LocationField({ place, value, onChange, ...props }: LocationFieldProps): ReactNode {
@@ -51,7 +77,7 @@ export function LocationField({ place, value, onChange, ...props }: LocationFiel
   const answered = value === null ? 'centre' : undefined
   return (
     <YStack gap='lg'>
-      <Text>{t('profileFields.location.why')}</Text>
+      <Reasons />
       <RadioGroup<Source>
         ref={props.ref}
         isLabelHidden

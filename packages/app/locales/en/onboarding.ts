@@ -25,7 +25,7 @@ export const onboarding = {
     photo: 'Do you want to add a photo?',
     location: 'May we use your location?',
     preview: 'Does this look right?',
-    rules: 'Our community rules',
+    rules: 'Rules for everyone',
   },
   intro: {
     'account-type': 'Welcome. Take your time: you can close the app and carry on later.',
@@ -42,7 +42,7 @@ export const onboarding = {
     photo: 'Without a photo, people see the first letters of your name.',
     location: 'You can say no. The app works either way.',
     preview: 'This is your profile. Nobody can see it yet.',
-    rules: 'Everyone here agrees to these. They keep us all safe.',
+    rules: 'These are our community rules. They keep us all safe.',
   },
   wards: {
     form: 'A person you care for',

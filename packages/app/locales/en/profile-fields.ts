@@ -3,6 +3,7 @@ export const profileFields = {
   chosen_one: '{{count}} chosen',
   chosen_other: '{{count}} chosen',
   chosenOf: '{{chosen}} chosen. You can choose up to {{max}}.',
+  soFar: 'You chose: {{list}}',
   full: 'You have chosen {{max}}. Remove one to add another.',
   matches_one: '{{count}} match',
   matches_other: '{{count}} matches',
@@ -24,11 +25,13 @@ export const profileFields = {
   interests: {
     label: 'Interests',
     find: 'Find an interest',
-    noMatch: 'No interest matches. Try another word, or clear the box to see them all.',
+    showAll: 'Show all interests',
+    noMatch: 'No interest matches. Try another word.',
   },
   disabilities: {
     label: 'Disabilities',
     find: 'Find a disability',
+    showAll: 'Show all disabilities',
     noMatch: 'Nothing matches. Try another word, or type “other”.',
     private: 'Keep my disabilities private',
     privateHint: 'Nobody will see them or find you by them.',
@@ -62,7 +65,11 @@ export const profileFields = {
   },
   location: {
     label: 'Location',
-    why: 'Your location helps us find people near you. We keep only a rough point, within about 1 km. Other people never see it. They see only words like “under 25 km”.',
+    why: {
+      near: 'It helps us find people near you.',
+      rough: 'We keep only a rough point, within about 1 km.',
+      hidden: 'Other people never see it. They see only words like “under 25 km”.',
+    },
     device: 'Use my approximate location',
     centre: 'Use the center of {{city}}',
     finding: 'Finding your location…',
