@@ -94,9 +94,10 @@ export function guideThrough(
     async signIn({ mailbox }: Site): Promise<string> {
       const email = newEmail()
       await hands.press(button(words.auth.signIn))
-      await expect(title(page)).toHaveText(words.auth.signIn)
+      await arriveAt(words.auth.signIn)
       await hands.type(box(words.auth.email), email)
       await hands.press(button(words.auth.sendCode))
+      await arriveAt(words.auth.codeTitle)
       await hands.type(box(words.auth.code), await mailbox.takeCode(email))
       await hands.press(button(words.auth.signIn))
       return email

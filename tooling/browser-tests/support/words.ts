@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module'
+import type {} from 'i18next'
 import type * as English from '../../../packages/app/locales/en'
 import type * as Hindi from '../../../packages/app/locales/hi'
 
