@@ -87,12 +87,7 @@ test('a missed call, a refused microphone, and no connection', async ({ server, 
   await press(asha, 'Voice call')
   await expect(callScreen(ravi)).toContainText('Voice call from Asha')
   await press(asha, 'End call')
-  await expect(
-    ravi
-      .getByRole('button', { name: /Missed call/ })
-      .or(ravi.getByRole('main').getByText('Missed call'))
-      .first(),
-  ).toBeVisible()
+  await expect(ravi.getByRole('main')).toContainText('Missed call')
 
   await press(asha, 'Voice call')
   await press(ravi, 'Accept')
@@ -132,6 +127,7 @@ test('"Text only" verifies muted, and a refused camera falls back to voice', asy
   await press(asha, 'Verify by video')
   await expect(callScreen(ravi)).toContainText('Asha की वीडियो कॉल')
   await expectAccessible(ravi)
+  await expect(ravi.getByRole('button', { name: 'मना करें' })).toBeInViewport()
   await screenshot(ravi, 'call-incoming-large')
   await press(ravi, 'कैमरे के साथ उठाएँ')
   await expectConnected(asha)
@@ -139,6 +135,11 @@ test('"Text only" verifies muted, and a refused camera falls back to voice', asy
   await expect(callScreen(ravi)).toContainText('आपका माइक बंद है।')
   expect([await devicesInUse(asha), await devicesInUse(ravi)]).toEqual([['audio'], []])
   await expectAccessible(ravi)
-  await press(ravi, 'कॉल खत्म करें')
+
+  await press(asha, 'End, then block or report')
   for (const page of [asha, ravi]) await expect(callScreen(page)).toBeHidden()
+  await expect(asha.getByRole('dialog').getByRole('heading', { name: 'Ravi' })).toBeFocused()
+  await press(asha, 'Block Ravi')
+  await press(asha, 'Block')
+  await expect(ravi.getByRole('main')).toContainText('यह चैट बंद है।')
 })

@@ -77,6 +77,7 @@ test('an owner reports and removes a member, and declines an invitation offline'
   const page = await openApp({ as: owner, path: '/groups' })
 
   await expect(page.getByRole('list', { name: 'Invitations' })).toBeVisible()
+  await expect(page.getByRole('tab', { name: 'Groups, 1 invitation' })).toBeVisible()
   await screenshot(page, 'groups')
   await goOffline(page)
   await press(page, 'Decline the invitation to Test Group')

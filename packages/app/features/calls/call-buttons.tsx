@@ -1,7 +1,6 @@
 import type { CallKind } from '@saathi/core/calls/schemas'
 import type { Channel } from '@saathi/core/chat/schemas'
 import { IconButton } from '@saathi/ui/icon-button'
-import { Text } from '@saathi/ui/text'
 import Phone from 'lucide-react-native/icons/phone'
 import Video from 'lucide-react-native/icons/video'
 import type { ReactNode } from 'react'
@@ -28,11 +27,6 @@ export function CallButtons({ channel }: { channel: Channel }): ReactNode {
 
   return (
     <>
-      {!isOnline && (
-        <Text size='caption' tone='muted' flexShrink={1}>
-          {t('calls.notice.offline')}
-        </Text>
-      )}
       <IconButton
         icon={Phone}
         label={t('calls.voice')}

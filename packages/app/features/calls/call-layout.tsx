@@ -1,4 +1,5 @@
 import type { Person } from '@saathi/core/people/schemas'
+import { Button } from '@saathi/ui/button'
 import { focusOn, whenSettled } from '@saathi/ui/focus'
 import { Heading } from '@saathi/ui/heading'
 import { Column, YStack } from '@saathi/ui/stacks'
@@ -10,6 +11,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, type View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PersonAvatar } from '../../components/person-avatar'
+import { openComplaint, useCalls } from './store'
 
 export type WithHeading = { heading: RefObject<View | null> }
 
@@ -27,7 +29,10 @@ export function CallLayout({ heading, title, person, ...props }: CallLayoutProps
   const { t } = useTranslation()
   const { page } = useColors()
   const { top, bottom, left, right } = useSafeAreaInsets()
+  // With little room, the buttons come before the explanations: a ring does not wait for scrolling.
   const isShort = useIsShort()
+  const isInCall = useCalls(({ call }) => call !== undefined)
+  const buttons = <YStack gap='sm'>{props.buttons}</YStack>
 
   useEffect(() => {
     Keyboard.dismiss()
@@ -45,11 +50,11 @@ export function CallLayout({ heading, title, person, ...props }: CallLayoutProps
         paddingRight: right,
       }}
     >
-      <Column flexGrow={1} gap='lg' padding='lg'>
-        <YStack flexGrow={1} justifyContent='center' gap='md'>
+      <Column flexGrow={1} gap='sm' padding='lg'>
+        <YStack flexGrow={1} justifyContent='center' gap='md' paddingBottom='xs'>
           {props.picture ?? (
             <YStack alignSelf='center' padding='sm' borderRadius={999} backgroundColor='accentSoft'>
-              <PersonAvatar person={person} size={isShort ? 88 : 176} />
+              <PersonAvatar person={person} size={isShort ? 56 : 176} />
             </YStack>
           )}
           <Heading ref={heading} level={1} textAlign='center'>
@@ -60,9 +65,15 @@ export function CallLayout({ heading, title, person, ...props }: CallLayoutProps
               {t('profiles.person.managed')}
             </Text>
           )}
+          {isShort && buttons}
           {props.children}
         </YStack>
-        <YStack gap='sm'>{props.buttons}</YStack>
+        {!isShort && buttons}
+        <Button
+          variant='quiet'
+          label={t(isInCall ? 'calls.endAndComplain' : 'calls.complain')}
+          onPress={() => openComplaint(person)}
+        />
       </Column>
     </ScrollView>
   )

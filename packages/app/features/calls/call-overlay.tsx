@@ -5,7 +5,11 @@ import { onDemand } from '../../components/on-demand'
 import { CallWindow } from './call-window'
 import { callEngine, closeNotice, useCalls } from './store'
 
-const CallScreen = onDemand(async () => (await import('./screen')).CallScreen)
+const ComplaintSheet = onDemand(async () => (await import('./screen')).ComplaintSheet)
+const CallScreen = onDemand(async () => {
+  await ComplaintSheet.preload()
+  return (await import('./screen')).CallScreen
+})
 
 /** Listens for calls, and shows one over whatever screen is open. */
 export function CallOverlay(): ReactNode {
@@ -13,6 +17,7 @@ export function CallOverlay(): ReactNode {
   const isShown = useCalls(
     ({ call, notice, confirmations }) => !!(call ?? notice ?? confirmations[0]),
   )
+  const hasComplaint = useCalls(({ complaint }) => complaint !== undefined)
 
   useEffect(() => {
     callEngine()
@@ -21,7 +26,7 @@ export function CallOverlay(): ReactNode {
     })
   }, [t])
 
-  if (!isShown) return null
+  if (!isShown) return hasComplaint ? <ComplaintSheet /> : null
   // Back and Escape close a notice. A stray press of either must not end a call.
   return (
     <CallWindow label={t('calls.title')} onEscape={closeNotice}>

@@ -1,5 +1,8 @@
 import { useOverlayFocus } from '@saathi/ui/overlay-focus'
+import { Sheet } from '@saathi/ui/sheet'
+import { YStack } from '@saathi/ui/stacks'
 import type { ReactNode } from 'react'
+import { SafetyActions } from '../safety/safety-actions'
 import { ConfirmationView } from './confirmation-view'
 import { NoticeView } from './notice-view'
 import { OngoingView } from './ongoing-view'
@@ -13,4 +16,18 @@ export function CallScreen(): ReactNode {
   if (notice) return <NoticeView heading={heading} {...notice} />
   if (!confirmation) return null
   return <ConfirmationView key={confirmation.callId} heading={heading} {...confirmation} />
+}
+
+/** It follows the call's window, over which iOS can show no sheet. */
+export function ComplaintSheet(): ReactNode {
+  const person = useCalls(({ complaint }) => complaint)
+  const close = (): void => useCalls.setState({ complaint: undefined })
+  if (!person) return null
+  return (
+    <Sheet isOpen title={person.displayName} onClose={close}>
+      <YStack gap='sm'>
+        <SafetyActions person={person} />
+      </YStack>
+    </Sheet>
+  )
 }

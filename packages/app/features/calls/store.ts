@@ -1,3 +1,4 @@
+import type { Person } from '@saathi/core/people/schemas'
 import { create } from 'zustand'
 import { perSignIn } from '../../stores/per-sign-in'
 import { socket } from '../../utils/socket'
@@ -20,5 +21,15 @@ export function closeNotice(): void {
 export function closeConfirmation(callId: string): void {
   useCalls.setState(({ confirmations }) => ({
     confirmations: confirmations.filter((each) => each.callId !== callId),
+  }))
+}
+
+/** Ends whatever is going on with this person, and offers Block and Report. */
+export function openComplaint(person: Person): void {
+  callEngine().hangUp()
+  useCalls.setState(({ confirmations }) => ({
+    notice: undefined,
+    confirmations: confirmations.filter((each) => each.person.userId !== person.userId),
+    complaint: person,
   }))
 }

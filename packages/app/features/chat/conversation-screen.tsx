@@ -5,6 +5,7 @@ import type { View } from 'react-native'
 import { Page } from '../../components/page'
 import { QueryFallback } from '../../components/query-state'
 import { useParams } from '../../navigation/hooks'
+import { useIsOnline } from '../../stores/network'
 import { Conversation } from './conversation'
 import { useOpenChannel } from './engine/open-channel'
 import { useChannel } from './engine/use-channels'
@@ -19,6 +20,7 @@ export function ConversationScreen(): ReactNode {
   const channel = query.data
   const words = useChatWords()
   const isFocused = useIsFocused()
+  const isOnline = useIsOnline()
   const cursor = useRef<View>(null)
 
   useOpenChannel(channelId, isFocused)
@@ -27,6 +29,7 @@ export function ConversationScreen(): ReactNode {
   const notes = [
     channel?.buddy?.managedByCaregiver && t('profiles.person.managed'),
     channel?.ward && t('chat.writingFor', { ward: channel.ward.displayName }),
+    !isOnline && channel?.buddy && !channel.frozen && t('calls.notice.offline'),
   ]
 
   return (

@@ -1,6 +1,5 @@
 import { Button } from '@saathi/ui/button'
 import { EmptyState } from '@saathi/ui/empty-state'
-import { YStack } from '@saathi/ui/stacks'
 import Plus from 'lucide-react-native/icons/plus'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
@@ -23,6 +22,7 @@ export function GroupsScreen(): ReactNode {
   const groups = query.data?.groups ?? []
   const invitations =
     query.data?.invitations.filter(({ inviter }) => !blocked.has(inviter.userId)) ?? []
+  const isEmpty = groups.length + invitations.length === 0
 
   const createButton = (
     <Button label={t('groups.new')} icon={Plus} onPress={() => navigation.navigate('NewGroup')} />
@@ -44,16 +44,13 @@ export function GroupsScreen(): ReactNode {
           <GroupRow key={group.id} group={group} />
         ))}
       </Section>
-      <YStack paddingHorizontal='lg'>{createButton}</YStack>
     </>
   )
 
   return (
-    <Page title={t('groups.title')} body='flush'>
+    <Page title={t('groups.title')} body='flush' footer={!isEmpty && createButton}>
       <WaitingBanner />
-      <QueryState query={query}>
-        {() => (groups.length + invitations.length === 0 ? empty : lists)}
-      </QueryState>
+      <QueryState query={query}>{() => (isEmpty ? empty : lists)}</QueryState>
     </Page>
   )
 }

@@ -27,6 +27,9 @@ export function useGroupWrite<R extends Route>(
     onSuccess: (result) => {
       announce(result.isQueued ? t('groups.waiting') : done)
       onTaken?.(result.isQueued ? undefined : result.answer)
+    },
+    // A refusal, too, means that what shows is out of date.
+    onSettled: () => {
       void queryClient.invalidateQueries({ queryKey: ['groups'] })
       void queryClient.invalidateQueries({ queryKey: ['channels'] })
     },

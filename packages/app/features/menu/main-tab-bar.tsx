@@ -7,6 +7,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUnreadCount } from '../chat/engine/use-channels'
 import { useIncomingCount } from '../connections/use-connections'
+import { useInvitationCount } from '../groups/use-groups'
 
 type MainTabBarProps = { activeName: string; onSelect: (name: string) => void }
 
@@ -14,6 +15,7 @@ export function MainTabBar({ activeName, onSelect }: MainTabBarProps): ReactNode
   const { t } = useTranslation()
   const waiting = useIncomingCount()
   const unread = useUnreadCount()
+  const invited = useInvitationCount()
   const tabs: Tab[] = [
     { key: 'Discover', label: t('navigation.Discover'), icon: Compass },
     {
@@ -30,7 +32,13 @@ export function MainTabBar({ activeName, onSelect }: MainTabBarProps): ReactNode
       count: unread,
       spokenLabel: unread > 0 ? t('navigation.chatsUnread', { count: unread }) : undefined,
     },
-    { key: 'Groups', label: t('navigation.Groups'), icon: UsersRound },
+    {
+      key: 'Groups',
+      label: t('navigation.Groups'),
+      icon: UsersRound,
+      count: invited,
+      spokenLabel: invited > 0 ? t('groups.tabInvitations', { count: invited }) : undefined,
+    },
   ]
   return (
     <TabBar label={t('navigation.tabs')} tabs={tabs} activeKey={activeName} onSelect={onSelect} />

@@ -8,6 +8,8 @@ export const calls = {
   mute: 'Mute',
   unmute: 'Unmute',
   end: 'End call',
+  complain: 'Block or report',
+  endAndComplain: 'End, then block or report',
   ended: 'The call has ended.',
   muted: 'Your microphone is off.',
   voiceOnly:

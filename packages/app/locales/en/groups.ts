@@ -15,6 +15,8 @@ export const groups = {
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
   invitations: 'Invitations',
+  tabInvitations_one: 'Groups, {{count}} invitation',
+  tabInvitations_other: 'Groups, {{count}} invitations',
   invitesYou: 'Invites you to {{name}}',
   join: 'Join',
   joinName: 'Join {{name}}',

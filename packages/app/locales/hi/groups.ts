@@ -17,6 +17,8 @@ export const groups: Translation<'groups'> = {
   memberCount_one: '{{count}} सदस्य',
   memberCount_other: '{{count}} सदस्य',
   invitations: 'निमंत्रण',
+  tabInvitations_one: 'समूह, {{count}} निमंत्रण',
+  tabInvitations_other: 'समूह, {{count}} निमंत्रण',
   invitesYou: 'आपको {{name}} में बुलाया है',
   join: 'जुड़ें',
   joinName: '{{name}} से जुड़ें',

@@ -158,7 +158,7 @@ export function startCallEngine(services: CallServices): CallEngine {
     stop() {
       listen('off')
       session?.close()
-      store.setState({ notice: undefined, confirmations: [] })
+      store.setState({ notice: undefined, confirmations: [], complaint: undefined })
     },
   }
 }

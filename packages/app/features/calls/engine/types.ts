@@ -59,4 +59,6 @@ export type CallState = {
   notice?: { reason: Notice; person: Person }
   /** They wait while another call comes between. */
   confirmations: Confirmation[]
+  /** Someone from a call whom the user wants to block or report. */
+  complaint?: Person
 }
