@@ -1,9 +1,9 @@
 import { signIn } from '../../../apps/server/tests/support/people'
 import { expect, test } from '../support/fixtures'
 import { BASICS, guideThrough, storedOnDevice } from '../support/onboarding'
-import { title } from '../support/page'
+import { announcements, title } from '../support/page'
 
-test('Underage sign-up: a birth date that makes the user 17 blocks onboarding', async ({
+test('1. Underage sign-up: a birth date that makes the user 17 blocks onboarding', async ({
   server,
   openApp,
 }) => {
@@ -16,6 +16,7 @@ test('Underage sign-up: a birth date that makes the user 17 blocks onboarding', 
   const year = String(born.getFullYear())
   await guide.typeDate([String(born.getDate()), born.toLocaleString('en', { month: 'long' }), year])
   await expect(page.getByRole('main')).toContainText('You are 17. Is that right?')
+  await expect(announcements(page)).toContainText('You are 17. Is that right?')
   await guide.button('Next').click()
 
   await expect(page.getByRole('main').getByRole('alert')).toHaveText('You must be 18 or over.')

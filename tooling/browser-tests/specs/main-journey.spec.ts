@@ -94,7 +94,7 @@ test('two strangers sign in, find each other, become buddies and chat, one in Hi
 
   const words = ['नमस्ते! शतरंज खेलें?', 'Yes, on Sunday!']
   const messages = (page: Page, { chat }: typeof hi) =>
-    page.getByRole('main').getByLabel(chat.messages, { exact: true })
+    page.getByRole('list', { name: chat.messages, exact: true })
   const inOrder = /नमस्ते! शतरंज खेलें\?.*Yes, on Sunday!/s
 
   await test.step('they exchange messages', async () => {

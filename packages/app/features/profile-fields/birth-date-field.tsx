@@ -1,4 +1,5 @@
 import type { Country } from '@saathi/core/places/countries'
+import { announce } from '@saathi/ui/announce'
 import { Banner } from '@saathi/ui/banner'
 import { Field } from '@saathi/ui/field'
 import { FieldError } from '@saathi/ui/field-error'
@@ -6,14 +7,13 @@ import { YStack } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
 import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import Cake from 'lucide-react-native/icons/cake'
-import { type ReactNode, useImperativeHandle, useRef } from 'react'
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, type TextInput, type TextInputProps } from 'react-native'
 import { useLanguage } from '../../provider/i18n/language'
 import { fieldMessage } from '../../utils/errors'
 import type { FieldProps } from './field-props'
 import { DATE_ORDER, type DatePart, readBirthDate, type TypedDate, toTypedDate } from './typed-date'
-import { useAnnounced } from './use-announced'
 
 const INPUTS: Record<DatePart, TextInputProps> = {
   day: { inputMode: 'numeric' },
@@ -42,7 +42,8 @@ export function BirthDateField({ country, value, ...props }: BirthDateFieldProps
       ? t(`profileFields.birthDate.readBack.${country}`, { ...toTypedDate(date, language), age })
       : undefined
 
-  useAnnounced(readBack)
+  // With no pause, so that it is heard even by someone who goes on at once.
+  useEffect(() => void (readBack && announce(readBack)), [readBack])
   useImperativeHandle(props.ref, () => ({ focus: () => inputs.current[wrongPart]?.focus() }))
 
   function renderPart(part: DatePart, index: number): ReactNode {
