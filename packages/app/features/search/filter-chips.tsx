@@ -1,7 +1,10 @@
 import { type Filters, NO_FILTERS } from '@saathi/core/search/filters'
 import { Button } from '@saathi/ui/button'
 import { Chip } from '@saathi/ui/chip'
-import { Wrap } from '@saathi/ui/stacks'
+import { TARGET_SIZE } from '@saathi/ui/metrics'
+import { Divider, Wrap, YStack } from '@saathi/ui/stacks'
+import { Text } from '@saathi/ui/text'
+import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,37 +14,59 @@ import type { Searcher } from './use-searcher'
 
 type FilterChipsProps = {
   searcher: Searcher
+  /** How many people these filters found. */
+  summary?: string
   onChange: (filters: Filters) => void
   onOpenSheet: () => void
 }
 
-export function FilterChips({ searcher, onChange, onOpenSheet }: FilterChipsProps): ReactNode {
+export function FilterChips({
+  searcher,
+  summary,
+  onChange,
+  onOpenSheet,
+}: FilterChipsProps): ReactNode {
   const { t } = useTranslation()
   const distance = useDistanceWords()
+  const isNarrow = useIsNarrow()
   const active = useActiveFilters(searcher)
 
   return (
-    <Wrap role='group' aria-label={t('search.activeFilters')}>
-      {searcher.filters.distanceKm === 'any' && (
-        <Chip isSmall icon={MapPin} label={distance.name('any')} onPress={onOpenSheet} />
-      )}
-      {active.map(({ key, label, without }) => (
-        <Chip
-          key={key}
-          isSmall
-          label={label}
-          removeLabel={t('search.remove', { filter: label })}
-          onPress={() => onChange(without)}
-        />
-      ))}
-      {active.length > 1 && (
-        <Button
-          isCompact
-          variant='quiet'
-          label={t('search.clearAll')}
-          onPress={() => onChange(NO_FILTERS)}
-        />
-      )}
-    </Wrap>
+    <YStack>
+      <Wrap role='group' aria-label={t('search.activeFilters')}>
+        {searcher.filters.distanceKm === 'any' && (
+          <Chip isSmall icon={MapPin} label={distance.name('any')} onPress={onOpenSheet} />
+        )}
+        {active.map(({ key, label, without }) => (
+          <Chip
+            key={key}
+            isSmall
+            label={label}
+            removeLabel={t('search.remove', { filter: label })}
+            onPress={() => onChange(without)}
+          />
+        ))}
+      </Wrap>
+      <Wrap minHeight={TARGET_SIZE} rowGap={0}>
+        <Text
+          size='small'
+          tone='muted'
+          flexGrow={1}
+          flexShrink={1}
+          flexBasis={isNarrow ? '100%' : 0}
+        >
+          {summary}
+        </Text>
+        {active.length > 0 && (
+          <Button
+            isCompact
+            variant='quiet'
+            label={t('search.clearAll')}
+            onPress={() => onChange(NO_FILTERS)}
+          />
+        )}
+      </Wrap>
+      <Divider />
+    </YStack>
   )
 }

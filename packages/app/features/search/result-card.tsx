@@ -1,6 +1,6 @@
 import type { Card } from '@saathi/core/people/schemas'
-import { Wrap } from '@saathi/ui/stacks'
-import { Tag } from '@saathi/ui/tag'
+import { Facts } from '@saathi/ui/facts'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import { memo, type ReactNode, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { View } from 'react-native'
@@ -13,27 +13,24 @@ const MOST_NAMED = 3
 
 type ResultCardProps = { card: Card; ref?: Ref<View> }
 
+/** Other lists count the shared interests. Here they are the reason to say hello, so they are named. */
 export const ResultCard = memo(function ResultCard({ card, ref }: ResultCardProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const named = card.sharedInterests.slice(0, MOST_NAMED).map(useCodeLabels().interest)
-  const count = card.sharedInterests.length - named.length
+  const labels = useCodeLabels()
+  const { sharedInterests } = card
+  const names = sharedInterests.slice(0, MOST_NAMED).map(labels.interest).join(', ')
+  const count = sharedInterests.length - MOST_NAMED
+  const shared = names && t(count > 0 ? 'search.sharedAndMore' : 'search.shared', { names, count })
 
   return (
     <PersonRow
       ref={ref}
-      person={card}
-      spokenDetail={named.join(', ')}
+      person={{ ...card, sharedInterests: [] }}
+      spokenDetail={shared}
       onPress={() => navigation.navigate('Profile', { profileId: card.id })}
     >
-      {named.length > 0 && (
-        <Wrap gap='xxs' paddingTop='xxs'>
-          {named.map((label) => (
-            <Tag key={label} tone='limeText' label={label} />
-          ))}
-          {count > 0 && <Tag label={t('search.moreInterests', { count })} />}
-        </Wrap>
-      )}
+      {shared ? <Facts facts={[{ icon: Sparkles, label: shared, tone: 'limeText' }]} /> : null}
     </PersonRow>
   )
 })

@@ -3,7 +3,6 @@ import { Chip } from '@saathi/ui/chip'
 import { focusOn } from '@saathi/ui/focus'
 import { List } from '@saathi/ui/list'
 import { YStack } from '@saathi/ui/stacks'
-import { Text } from '@saathi/ui/text'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -49,14 +48,10 @@ export function SearchScreen(): ReactNode {
         <ActingSwitcher />
         <FilterChips
           searcher={searcher}
+          summary={summary}
           onChange={changeAndRefocus}
           onOpenSheet={() => setIsFiltering(true)}
         />
-        {summary && (
-          <Text size='small' tone='muted'>
-            {summary}
-          </Text>
-        )}
       </YStack>
       {!query.isFetchNextPageError && <RetryBanner query={query} />}
     </>
@@ -83,12 +78,14 @@ export function SearchScreen(): ReactNode {
         wardName ? t('search.acting.current', { name: wardName }) : t('search.near', { city })
       }
       trailing={
-        <Chip
-          ref={filtersButton}
-          icon={SlidersHorizontal}
-          label={t('search.filters')}
-          onPress={() => setIsFiltering(true)}
-        />
+        <YStack marginRight={11}>
+          <Chip
+            ref={filtersButton}
+            icon={SlidersHorizontal}
+            label={t('search.filters')}
+            onPress={() => setIsFiltering(true)}
+          />
+        </YStack>
       }
     >
       <List
