@@ -1,6 +1,6 @@
 import { STRIP_ROWS } from '@saathi/core/search/rings'
 import { type SQL, sql } from 'drizzle-orm'
-import type { Db } from './db'
+import { type Db, isAnyOf } from './db'
 import { EVERYONE, FIELDS, type Field, listSql, slotSql, UNLISTED } from './search/layout'
 
 function positionSql({ codes, first }: Field, code: SQL): SQL {
@@ -44,10 +44,10 @@ function insertRows(which: SQL): SQL {
     order by slot`
 }
 
-/** Brings the search index in step with an account and its wards. */
-export async function syncFindable(tx: Db, userId: string): Promise<void> {
-  await tx.execute(sql`delete from findable where user_id = ${userId}`)
-  await tx.execute(insertRows(sql`u.id = ${userId}`))
+/** Brings the search index in step with these accounts and their wards. */
+export async function syncFindable(tx: Db, ...userIds: string[]): Promise<void> {
+  await tx.execute(sql`delete from findable where ${isAnyOf(sql`user_id`, userIds)}`)
+  await tx.execute(insertRows(isAnyOf(sql`u.id`, userIds)))
 }
 
 /** Writes the whole search index anew, after profiles were loaded in bulk. Searches wait for it. */

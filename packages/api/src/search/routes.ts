@@ -1,8 +1,9 @@
 import { searchRoute } from '@saathi/core/search/routes'
 import { PAGE_SIZE } from '@saathi/core/search/schemas'
 import { loadPeople } from '@saathi/queries/people'
+import { NO_CENSUS, takeCensus } from '@saathi/queries/search/census'
+import type { Searcher } from '@saathi/queries/search/conditions'
 import { createSearchEngine } from '@saathi/queries/search/engine'
-import type { Searcher } from '@saathi/queries/search/plan'
 import { findOrCreateKey } from '@saathi/queries/server-keys'
 import type { Context } from '../context'
 import { loadActing } from '../people/acting'
@@ -20,9 +21,15 @@ function toSearcher({ user, profile }: Perspective): Searcher {
   return { userId, country, latCell, lngCell, interests, disabilities }
 }
 
-export function registerSearch({ serve, db, scheduler }: Context): void {
-  const engine = createSearchEngine(db)
-  scheduler.sweep(engine.refresh)
+export function registerSearch({ app, serve, db, scheduler }: Context): void {
+  let census = NO_CENSUS
+  const recount = async (): Promise<void> => {
+    census = await takeCensus(db)
+  }
+  // After listening, because search is right without a census, only slower.
+  app.addHook('onListen', recount)
+  scheduler.sweep(recount)
+  const engine = createSearchEngine(db, () => census)
   let cursorKey: Buffer | undefined
 
   serve(

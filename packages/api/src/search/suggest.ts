@@ -7,8 +7,8 @@ import {
 } from '@saathi/core/search/filters'
 import { radiusKm } from '@saathi/core/search/rings'
 import type { Suggestion } from '@saathi/core/search/schemas'
+import type { Searcher } from '@saathi/queries/search/conditions'
 import type { SearchEngine } from '@saathi/queries/search/engine'
-import type { Searcher } from '@saathi/queries/search/plan'
 
 const WHOLE_COUNTRY = { fromKm: 0, toKm: Number.POSITIVE_INFINITY }
 

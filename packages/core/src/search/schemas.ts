@@ -16,7 +16,7 @@ function wholeNumber(
   return z
     .string()
     .transform((text) => (text.trim() === '' ? undefined : (parseWholeNumber(text) ?? Number.NaN)))
-    .pipe(z.number('not_a_number').min(min).max(max).optional())
+    .pipe(z.number('not_a_number').pipe(z.number().min(min).max(max)).optional())
     .optional()
 }
 

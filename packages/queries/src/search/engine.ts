@@ -1,17 +1,13 @@
 import type { Filters } from '@saathi/core/search/filters'
-import {
-  type Disc,
-  discAround,
-  type Ring,
-  ringsWithin,
-  spansBetween,
-} from '@saathi/core/search/rings'
+import { type Ring, ringsWithin } from '@saathi/core/search/rings'
 import { sql } from 'drizzle-orm'
 import { hiddenFromSearch } from '../access'
 import type { Db } from '../db'
-import { offsetOf } from './layout'
-import { type ListSizes, readListSizes } from './list-sizes'
-import { type Plan, planSearch, type Searcher } from './plan'
+import type { Census } from './census'
+import { conditionsOf, type Searcher } from './conditions'
+import { sharedOf } from './layout'
+import { planSearch, type RingPlan } from './plan'
+import { type Shape, shapeOf } from './shape'
 
 /** A profile with its place in the order. The rank holds its activity, so it is never shown. */
 export type Hit = { band: number; rank: number; id: string }
@@ -21,86 +17,77 @@ export type SearchEngine = {
   find: (searcher: Searcher, filters: Filters, count: number, after?: Hit) => Promise<Hit[]>
   /** Whether anyone in that ring matches, whatever distance the filters name. */
   hasMatch: (searcher: Searcher, filters: Filters, ring: Ring) => Promise<boolean>
-  /** Learns which lists are short now. */
-  refresh: () => Promise<void>
 }
 
-const START = { rank: 0, id: '00000000-0000-0000-0000-000000000000' }
+const START: Hit = { band: 0, rank: 0, id: '00000000-0000-0000-0000-000000000000' }
 
-const arrayOf = (numbers: number[]): string => `{${numbers.join()}}`
+/** Rings are sent together until they likely hold this many pages, to spare a second round trip. */
+const PAGES_IN_HAND = 3
 
-/** An array whose subscripts are the rows of the lattice. */
-function reachesOf({ south, reaches }: Disc): string | null {
-  return reaches.length ? `[${south}:${south + reaches.length - 1}]=${arrayOf(reaches)}` : null
-}
-
-function shapeOf(searcher: Searcher, { fromKm, toKm }: Ring): Record<string, string | null> {
-  const inner = discAround(searcher.latCell, fromKm)
-  const outer = Number.isFinite(toKm) ? discAround(searcher.latCell, toKm) : null
-  const spans = outer && spansBetween(searcher, inner, outer)
-  return {
-    innerReach: reachesOf(inner),
-    outerReach: outer && reachesOf(outer),
-    spanStarts: spans && arrayOf(spans.map(({ strip, west }) => offsetOf(strip, west))),
-    spanEnds: spans && arrayOf(spans.map(({ strip, east }) => offsetOf(strip, east))),
-  }
-}
-
-export function createSearchEngine(db: Db): SearchEngine {
+export function createSearchEngine(db: Db, currentCensus: () => Census): SearchEngine {
   const $ = sql.placeholder
   const statement = db
-    .select({ rank: sql<number>`rank`, id: sql<string>`id` })
-    .from(sql`search_ring(
-      ${$('lists')}, ${$('rankingLists')}, ${$('ownInterests')},
-      ${$('anyInterest')}, ${$('anyTrait')}, ${$('noTrait')}, ${$('bornFrom')}, ${$('bornTo')},
-      ${$('spanStarts')}, ${$('spanEnds')}, ${$('lngCell')}, ${$('innerReach')}, ${$('outerReach')},
-      array${hiddenFromSearch($('userId'))}, ${$('afterRank')}, ${$('afterId')}, ${$('count')})`)
-    .prepare('search_ring')
-  let sizes: ListSizes | undefined
-
-  const refresh = async (): Promise<void> => {
-    sizes = await readListSizes(db)
-  }
-
-  const plan = async (searcher: Searcher, filters: Filters): Promise<Plan> => {
-    sizes ??= await readListSizes(db)
-    return planSearch(searcher, filters, sizes)
-  }
-
-  const readRing = (
-    searcher: Searcher,
-    chosen: Plan,
-    ring: Ring,
-    count: number,
-    after = START,
-  ): Promise<Omit<Hit, 'band'>[]> =>
-    statement.execute({
-      ...chosen,
-      ...shapeOf(searcher, ring),
-      userId: searcher.userId,
-      lngCell: searcher.lngCell,
-      afterRank: after.rank,
-      afterId: after.id,
-      count,
+    .select({
+      band: sql<number>`ring + ${$('firstBand')}`,
+      rank: sql<number>`rank`,
+      id: sql<string>`id`,
     })
+    .from(sql`search_rings(
+      ${$('ownInterests')}, ${$('lngCell')}, array${hiddenFromSearch($('userId'))},
+      ${$('anyInterest')}, ${$('anyTrait')}, ${$('noTrait')}, ${$('bornFrom')}, ${$('bornTo')},
+      ${$('ownLists')}, ${$('coveringLists')}, ${$('depths')}, ${$('likelyShared')},
+      ${$('firsts')}, ${$('lasts')}, ${$('edges')}, ${$('afterRank')}, ${$('afterId')}, ${$('wanted')})`)
+    .prepare('search_rings')
+
+  async function read(
+    searcher: Searcher,
+    filters: Filters,
+    rings: Ring[],
+    count: number,
+    start: Hit,
+  ): Promise<Hit[]> {
+    const census = currentCensus()
+    const conditions = conditionsOf(searcher, filters)
+    const { ownLists, coveringLists, forRing } = planSearch(searcher, filters, census)
+    const hits: Hit[] = []
+
+    for (let after = start; after.band < rings.length && hits.length < count; ) {
+      const wanted = count - hits.length
+      const batch: (Shape & RingPlan)[] = []
+      let likelyMatches = 0
+      for (const ring of rings.slice(after.band)) {
+        const shape = shapeOf(searcher, ring, census)
+        const plan = forRing(shape, wanted, sharedOf(batch.length ? START.rank : after.rank))
+        batch.push({ ...shape, ...plan })
+        likelyMatches += plan.likelyMatches
+        if (likelyMatches >= wanted * PAGES_IN_HAND) break
+      }
+      const found = await statement.execute({
+        ...conditions,
+        userId: searcher.userId,
+        lngCell: searcher.lngCell,
+        ownLists,
+        coveringLists,
+        depths: batch.map((ring) => ring.depth),
+        likelyShared: batch.map((ring) => ring.likelyShared),
+        firsts: batch.map((ring) => ring.firsts),
+        lasts: batch.map((ring) => ring.lasts),
+        edges: [batch[0]?.innerEdge, ...batch.map((ring) => ring.outerEdge)],
+        firstBand: after.band,
+        afterRank: after.rank,
+        afterId: after.id,
+        wanted,
+      })
+      hits.push(...found)
+      after = { ...START, band: after.band + batch.length }
+    }
+    return hits
+  }
 
   return {
-    refresh,
-    find: async (searcher, filters, count, after) => {
-      const chosen = await plan(searcher, filters)
-      const hits: Hit[] = []
-      for (const [band, ring] of ringsWithin(filters.distanceKm).entries()) {
-        if (after && band < after.band) continue
-        const from = band === after?.band ? after : undefined
-        const rows = await readRing(searcher, chosen, ring, count - hits.length, from)
-        hits.push(...rows.map((row) => ({ band, ...row })))
-        if (hits.length === count) break
-      }
-      return hits
-    },
-    hasMatch: async (searcher, filters, ring) => {
-      const chosen = await plan({ ...searcher, interests: [] }, filters)
-      return (await readRing(searcher, chosen, ring, 1)).length > 0
-    },
+    find: (searcher, filters, count, after = START) =>
+      read(searcher, filters, ringsWithin(filters.distanceKm), count, after),
+    hasMatch: async (searcher, filters, ring) =>
+      (await read({ ...searcher, interests: [] }, filters, [ring], 1, START)).length > 0,
   }
 }

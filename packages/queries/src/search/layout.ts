@@ -8,7 +8,7 @@ import {
 } from '@saathi/core/profiles/codes'
 import { type SQL, sql } from 'drizzle-orm'
 
-// How profiles are written as numbers in the search index. `search_ring` reads the same layout.
+// How profiles are written as numbers in the search index. `search_rings` reads the same layout.
 
 /**
  * Codes that stand for consecutive positions, with room to grow. Positions below 64 are the bits
@@ -58,6 +58,8 @@ export function listSql(country: SQL, position: SQL): SQL {
     * ${LISTS_PER_COUNTRY}::integer + ${position}`
 }
 
+/** Slots in each list. */
+export const LIST_LENGTH = 2 ** 32
 const STRIP_LENGTH = 2 ** 16
 const ORIGIN = 2 ** 30 + STRIP_LENGTH / 2
 
@@ -68,4 +70,9 @@ export function offsetOf(strip: number, lngCell: number): number {
 
 export function slotSql(list: SQL, strip: SQL, lngCell: SQL): SQL {
   return sql`(${list}::bigint << 32) + ${ORIGIN}::integer + ${strip} * ${STRIP_LENGTH}::integer + ${lngCell}`
+}
+
+/** The shared interests in a rank that `search_rank` gave. */
+export function sharedOf(rank: number): number {
+  return 64 - (rank >> 16)
 }

@@ -1,93 +1,78 @@
-import type { Country } from '@saathi/core/places/countries'
-import type { Cell } from '@saathi/core/places/distance'
-import { todayIn } from '@saathi/core/profiles/age'
-import type { Disability, Interest } from '@saathi/core/profiles/codes'
+import { MIN_AGE } from '@saathi/core/profiles/age'
 import { type Filters, TOP_SEARCH_AGE } from '@saathi/core/search/filters'
-import { EVERYONE, FIELDS, type Field, listOf, maskOf, positionsOf, UNLISTED } from './layout'
-import type { ListSizes } from './list-sizes'
+import type { Census } from './census'
+import { type Searcher, wantedBy } from './conditions'
+import { EVERYONE, FIELDS, listOf, positionsOf, UNLISTED } from './layout'
 
-/** The account that searches, with the interests and disabilities of the profile it acts as. */
-export type Searcher = Cell & {
-  userId: string
-  country: Country
-  interests: Interest[]
-  disabilities: Disability[]
+// Chooses which lists a search reads. A wrong guess here costs time and changes no result.
+
+/** What PostgreSQL spends, in microseconds. Only their proportions matter. */
+const COST = { list: 50, span: 1.7, row: 0.15 }
+/** Guessing too many shared interests costs a second pass, and too few only a little. */
+const MARGIN = 1.3
+const USUAL_AGE_SPREAD = 45
+const UNLISTED_SHARE = 0.45
+
+export type RingSize = { rows: number; spans: number }
+export type RingPlan = { depth: number; likelyShared: number; likelyMatches: number }
+
+export type Plan = {
+  /** The lists of the searcher's interests, rarest first. */
+  ownLists: number[]
+  /** The fewest rows that hold every match. */
+  coveringLists: number[]
+  /** For a page of `count` people, none of whom shares more than `mostShared` interests. */
+  forRing: (size: RingSize, count: number, mostShared: number) => RingPlan
 }
 
-/** The filters as `search_ring` takes them. */
-export type Conditions = {
-  ownInterests: bigint
-  anyInterest: bigint
-  anyTrait: bigint
-  noTrait: bigint
-  bornFrom: number
-  bornTo: number
+const sum = (numbers: number[]): number => numbers.reduce((total, next) => total + next, 0)
+
+/** The chance of having at least 0, 1, 2… of these, taken as independent. */
+function chancesOfAtLeast(shares: number[]): number[] {
+  let chances = [1]
+  for (const share of shares) {
+    const before = chances
+    chances = [...before, 0].map(
+      (chance, at) => chance * (1 - share) + (before[at - 1] ?? 1) * share,
+    )
+  }
+  return chances
 }
 
-export type Plan = Conditions & { lists: number[]; rankingLists: number }
+export function planSearch(searcher: Searcher, filters: Filters, census: Census): Plan {
+  const { country } = searcher
+  const shareOf = (position: number): number =>
+    UNLISTED.includes(position) ? UNLISTED_SHARE : census.shareOf(country, position)
+  const shareOfAny = (positions: number[]): number => sum(positions.map(shareOf))
 
-const YEAR = 10_000
-
-/** Reading the searcher's own interests first is a bet. This much of a plain read is staked on it. */
-const RANKING_BUDGET = 0.7
-
-function wantedPositions(
-  searcher: Searcher,
-  filters: Filters,
-): Record<keyof typeof FIELDS, number[]> {
-  const { lookingFor } = filters
-  const disabilities = filters.disabilities.flatMap((code) =>
-    code === 'same' ? searcher.disabilities : [code],
+  const wanted = Object.values(wantedBy(searcher, filters))
+  const cover = wanted
+    .filter((positions) => !positions.some((at) => UNLISTED.includes(at)))
+    .reduce((best, next) => (shareOfAny(next) < shareOfAny(best) ? next : best), [EVERYONE])
+  const own = positionsOf(FIELDS.interests, searcher.interests).sort(
+    (a, b) => shareOf(a) - shareOf(b),
   )
-  return {
-    interests: positionsOf(FIELDS.interests, filters.interests),
-    gender: positionsOf(FIELDS.gender, filters.gender),
-    role: positionsOf(FIELDS.role, filters.role),
-    lookingFor: positionsOf(FIELDS.lookingFor, lookingFor.length ? [...lookingFor, 'both'] : []),
-    disabilities: positionsOf(FIELDS.disabilities, [...new Set(disabilities)]),
-  }
-}
+  const chances = chancesOfAtLeast(own.map(shareOf))
 
-/** A profile has one value of such a field, so wanting some is refusing the rest. */
-function refused(field: Field, wanted: number[]): number[] {
-  return wanted.length ? positionsOf(field, field.codes).filter((at) => !wanted.includes(at)) : []
-}
-
-export function conditionsOf(searcher: Searcher, filters: Filters): Conditions {
-  const wanted = wantedPositions(searcher, filters)
-  const { minAge = 0, maxAge = TOP_SEARCH_AGE } = filters
-  const today = Number(todayIn(searcher.country).replaceAll('-', ''))
-  return {
-    ownInterests: maskOf(positionsOf(FIELDS.interests, searcher.interests)),
-    anyInterest: maskOf(wanted.interests),
-    anyTrait: filters.disabilities.length ? maskOf(wanted.disabilities) : -1n,
-    noTrait: maskOf([
-      ...refused(FIELDS.gender, wanted.gender),
-      ...refused(FIELDS.role, wanted.role),
-      ...refused(FIELDS.lookingFor, wanted.lookingFor),
-    ]),
-    bornFrom: maxAge === TOP_SEARCH_AGE ? 0 : today - (maxAge + 1) * YEAR + 1,
-    bornTo: today - minAge * YEAR,
-  }
-}
-
-/** Chooses the lists to read: the searcher's rarest interests, then the fewest rows that hold every match. */
-export function planSearch(searcher: Searcher, filters: Filters, sizes: ListSizes): Plan {
-  const sizeOf = (position: number): number => sizes.get(listOf(searcher.country, position)) ?? 0
-  const total = (positions: number[]): number => positions.reduce((sum, at) => sum + sizeOf(at), 0)
-
-  const wanted = wantedPositions(searcher, filters)
-  const isHopeless = filters.disabilities.length > 0 && wanted.disabilities.length === 0
-  const cover = Object.values(wanted)
-    .filter((positions) => positions.length && !positions.some((at) => UNLISTED.includes(at)))
-    .reduce((best, next) => (total(next) < total(best) ? next : best), [EVERYONE])
-  const ranking = positionsOf(FIELDS.interests, searcher.interests)
-    .sort((a, b) => sizeOf(a) - sizeOf(b))
-    .filter((_, at, own) => total(own.slice(0, at + 1)) < total(cover) * RANKING_BUDGET)
+  const { minAge = MIN_AGE, maxAge = TOP_SEARCH_AGE } = filters
+  const matching = [(maxAge - minAge + 1) / USUAL_AGE_SPREAD, ...wanted.map(shareOfAny)].reduce(
+    (all, share) => all * Math.min(1, share),
+    1,
+  )
 
   return {
-    ...conditionsOf(searcher, filters),
-    lists: isHopeless ? [] : [...ranking, ...cover].map((at) => listOf(searcher.country, at)),
-    rankingLists: ranking.length,
+    ownLists: own.map((position) => listOf(country, position)),
+    coveringLists: cover.map((position) => listOf(country, position)),
+    forRing: ({ rows, spans }, count, mostShared) => {
+      const costOf = (positions: number[]): number =>
+        positions.length * (COST.list + spans * COST.span) + rows * shareOfAny(positions) * COST.row
+      const likelyMatches = rows * matching
+      const filling = chances.findLastIndex((chance) => chance * likelyMatches >= count * MARGIN)
+      const likelyShared = Math.min(filling, mostShared)
+      const coverCost = costOf(cover)
+      const affordable = own.filter((_, at) => costOf(own.slice(0, at + 1)) < coverCost).length
+      const isWorthIt = own.length - likelyShared < affordable
+      return { depth: isWorthIt ? affordable : 0, likelyShared, likelyMatches }
+    },
   }
 }
