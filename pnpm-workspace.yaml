@@ -92,6 +92,7 @@ catalog:
   p-limit: ^7.3.3
   p-timeout: ^6.1.4
   pg: ^8.23.1
+  pure-rand: ^8.4.2
   pino: ^10.4.0
   postal-mime: ^4.3.1
   rate-limiter-flexible: ^11.10.0
