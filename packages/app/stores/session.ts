@@ -16,7 +16,7 @@ import { readSavedSignIn, type SavedSignIn, saveSignIn } from './saved-sign-in'
 export type SignOutReason = 'chosen' | 'expired' | 'suspended'
 
 /** One stay of one account. Work that began under it checks that it is still the current one. */
-export type SignIn = SavedSignIn & { renewal?: Promise<string> }
+export type SignIn = SavedSignIn & { renewal?: Promise<string>; renewalAskedAt?: number }
 
 type Session = {
   accountId: string | null
@@ -116,12 +116,13 @@ export async function signOut(): Promise<void> {
 }
 
 async function refresh(signIn: SignIn): Promise<string> {
+  const renewalAskedAt = Date.now()
   const body = { refreshToken: await latestRefreshToken(signIn) }
   const tokens = await sendRequest(refreshRoute, { body }).catch((error: unknown) => {
     throw hasErrorCode(error, 'rate_limited') ? new ApiError('unavailable') : error
   })
   if (signIn !== current) throw new ApiError('unauthorized')
-  Object.assign(signIn, tokens)
+  Object.assign(signIn, tokens, { renewalAskedAt })
   await saveSignIn(signIn)
   return signIn.accessToken
 }

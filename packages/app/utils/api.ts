@@ -8,6 +8,9 @@ export { ApiError }
 
 type RouteWithoutInput = Route & { params?: undefined; body?: undefined }
 
+/** No request takes this long, unless the phone slept in the middle of it. */
+const SLEEP_MS = 5 * 60_000
+
 async function sendAs<R extends Route>(
   signIn: SignIn,
   route: R,
@@ -18,8 +21,15 @@ async function sendAs<R extends Route>(
     return await sendRequest(route, request, usedToken)
   } catch (error) {
     if (!hasErrorCode(error, 'unauthorized')) throw error
-    return sendRequest(route, request, await renewAccessToken(signIn, usedToken))
   }
+  const renewedToken = await renewAccessToken(signIn, usedToken)
+  const { renewalAskedAt = Date.now() } = signIn
+  return sendRequest<R>(route, request, renewedToken).catch((error: unknown) => {
+    // A new token that ran out during a sleep says nothing about the sign-in.
+    const hasSlept = Date.now() - renewalAskedAt > SLEEP_MS
+    if (hasSlept && hasErrorCode(error, 'unauthorized')) return sendAs(signIn, route, request)
+    throw error
+  })
 }
 
 /** Calls a route as whoever is signed in. It rejects with an `ApiError`. */

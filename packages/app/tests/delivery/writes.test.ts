@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { block, itemsOf } from '../../../../apps/server/tests/support/safety'
-import { useServer } from '../../../../apps/server/tests/support/server'
+import { setClock, useServer } from '../../../../apps/server/tests/support/server'
 import { retryDelay, TIMING } from '../../features/outbox/core/backoff'
 import { startPhone } from './phone'
 
@@ -70,6 +70,19 @@ test('a write that the server always fails on is given up, and the next one goes
   await ask(ravi.id)
   await expect.poll(phone.savedEntries).toMatchObject([{ refusal: { code: 'internal' } }])
   expect(await itemsOf(ravi, '/connections')).toHaveLength(1)
+})
+
+test('a phone that sleeps between a refresh and its retry stays signed in', async () => {
+  const { ravi, phone, ask } = await setUp()
+  const sleep = () => setClock(Date.now() + 60 * 60_000)
+  const once = phone.app.http.interceptors.response.use((response) => {
+    if (response.config.url !== '/auth/refresh') return response
+    phone.app.http.interceptors.response.eject(once)
+    sleep()
+    return response
+  })
+  sleep()
+  expect(await ask(ravi.id)).toMatchObject({ answer: { state: 'pending' } })
 })
 
 test('waits double up to the longest, and are spread over half their length', () => {
