@@ -1,43 +1,14 @@
 import { SEND_LIMIT } from '@saathi/core/chat/schemas'
 import { expect, test } from 'vitest'
-import {
-  chatter,
-  failOn,
-  historyOf,
-  textsOf,
-  twoBuddies,
-} from '../../../../apps/server/tests/support/chat'
+import { chatter, failOn, textsOf } from '../../../../apps/server/tests/support/chat'
 import { ok } from '../../../../apps/server/tests/support/client'
 import { befriend } from '../../../../apps/server/tests/support/people'
-import { block, caughtUp, formGroup } from '../../../../apps/server/tests/support/safety'
+import { block, caughtUp } from '../../../../apps/server/tests/support/safety'
 import { setClock, useServer } from '../../../../apps/server/tests/support/server'
-import { KEPT } from '../../features/chat/engine/core/history'
-import { startPhone } from './phone'
+import { numerals, startChat } from './start-chat'
 
 const server = useServer({ LOG_LEVEL: 'silent' })
-const numerals = (count: number) => Array.from({ length: count }, (_, index) => `${index + 1}`)
-
-async function setUp() {
-  const pair = await twoBuddies(server)
-  const phone = await startPhone(server.url, pair.asha)
-  const { channelId, ravi } = pair
-  await expect.poll(() => phone.channel(channelId)).toBeDefined()
-  return {
-    ...pair,
-    phone,
-    send: (...texts: string[]) => texts.map((text) => phone.app.sendMessage(channelId, text)),
-    stored: async () => textsOf(await historyOf(ravi, channelId)),
-    shows: (...lines: string[]) => expect.poll(() => phone.lines(channelId)).toEqual(lines),
-    /** The `clientId` of every try from now on. */
-    watchTries() {
-      const tries: string[] = []
-      phone.app.socket.onAnyOutgoing(
-        (event, sent) => event === 'message:send' && tries.push(sent.clientId),
-      )
-      return tries
-    },
-  }
-}
+const setUp = () => startChat(server)
 
 test('a stalled socket is tried again with the same ids, and the order is kept', async () => {
   const { phone, ravi, send, shows, watchTries } = await setUp()
@@ -85,6 +56,20 @@ test.each(['57P03', 'P0001'])(
     await shows('1 sent', '2 sent')
   },
 )
+
+test('nor does one that is typed before the fault is heard of', async () => {
+  const { phone, ravi, send, stored, watchTries } = await setUp()
+  const [mend, tries] = [await failOn(server.db, '1', '57P03'), watchTries()]
+  phone.network.stall('down')
+  send('1')
+  await expect.poll(() => tries).not.toEqual([])
+  await caughtUp(ravi)
+  await mend()
+  send('2')
+  await expect.poll(() => new Set(tries).size).toBe(2)
+  phone.network.resume()
+  await expect.poll(stored).toEqual(['1', '2'])
+})
 
 test('a closed chat keeps its text as not sent, holds up no other, and can be tried again', async () => {
   const [{ phone, asha, ravi, channelId, send, shows }, meera] = await Promise.all([
@@ -174,67 +159,4 @@ test('a queued message is never sent as the next account', async () => {
   await shows('from Ravi sent')
   expect(await stored()).toEqual(['from Ravi'])
   expect([...phone.disk.values()].join()).not.toContain('secret')
-})
-
-test('an open chat catches up after a reconnect, and fills a gap that a later message shows', async () => {
-  const { phone, asha, ravi, channelId, shows } = await setUp()
-  phone.open(channelId)
-  phone.setOnline(false)
-  for (const text of '123') await ravi.say(channelId, text)
-  phone.setOnline(true)
-  await shows('1 received', '2 received', '3 received')
-  await expect.poll(() => phone.app.queryClient.isFetching()).toBe(0)
-
-  const room = server.context.io.in(`user:${asha.id}`)
-  const sockets = await room.fetchSockets()
-  for (const socket of sockets) socket.leave(`user:${asha.id}`)
-  await ravi.say(channelId, '4')
-  for (const socket of sockets) socket.join(`user:${asha.id}`)
-  await ravi.say(channelId, '5')
-  await shows(...numerals(5).map((text) => `${text} received`))
-  await expect.poll(() => phone.channel(channelId)?.unreadCount).toBe(5)
-})
-
-test('a chat that was never opened can be read offline, and the read mark follows later', async () => {
-  const { phone, ravi, channelId, shows } = await setUp()
-  await ravi.say(channelId, 'hello')
-  await expect.poll(() => phone.savedCache().match(/hello/g)).toHaveLength(2)
-  await phone.restart({ isOnline: false })
-  await shows('hello received')
-
-  phone.app.markRead(channelId, 1)
-  await expect.poll(phone.savedCache).toContain('"unreadCount":0')
-  await phone.restart({ isOnline: true })
-  expect(await ravi.next('channel:read')).toMatchObject({ seq: 1 })
-  expect(phone.channel(channelId)?.unreadCount).toBe(0)
-})
-
-test('a chat that is not open keeps only its newest messages, and the rest load on demand', async () => {
-  const { phone, ravi, channelId } = await setUp()
-  const texts = numerals(KEPT.messages + 30)
-  const held = () => textsOf(phone.items(channelId))
-  await expect.poll(() => phone.app.queryClient.isFetching()).toBe(0)
-  await Promise.all(texts.map((text) => ravi.say(channelId, text)))
-  await expect.poll(held).toEqual(texts.slice(-KEPT.messages))
-
-  await phone.app.currentChats().loadOlder(channelId)
-  expect(held()).toEqual(texts)
-})
-
-test('a deleted sender loses their name in the saved copy too, with no chat open', async () => {
-  const { phone, asha, ravi, channelId } = await setUp()
-  const group = await formGroup(asha, ravi)
-  const senders: string[] = []
-  phone.app.onIncomingMessage(({ sender }) => senders.push(sender.displayName))
-  await ravi.say(channelId, 'direct')
-  await ravi.say(group.channelId, 'in the group')
-  await expect.poll(() => senders).toEqual(['Ravi', 'Ravi'])
-  await expect.poll(phone.savedCache).toContain('in the group')
-
-  await ok(ravi.delete('/users/me'))
-  await expect.poll(phone.savedCache).not.toContain('Ravi')
-  await phone.restart({ isOnline: false })
-  for (const id of [channelId, group.channelId]) {
-    expect(phone.items(id)).toMatchObject([{ sender: { deleted: true } }])
-  }
 })

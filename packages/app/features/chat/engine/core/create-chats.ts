@@ -68,7 +68,13 @@ export function createChats(options: ChatsOptions): Chats {
       liveQuery(queryClient, ['channels', channelId, 'messages'], (signal) =>
         loadHistory(
           (query) => options.fetchMessages(channelId, query, signal),
-          () => Math.min(history.read()?.messages[0]?.seq ?? Infinity, firstUnreadSeq(channelId)),
+          () => ({
+            oldestSeq: Math.min(
+              history.read()?.messages[0]?.seq ?? Infinity,
+              firstUnreadSeq(channelId),
+            ),
+            isShown: history.isShown(),
+          }),
         ),
       )
     histories.set(channelId, history)

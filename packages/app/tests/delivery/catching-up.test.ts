@@ -1,0 +1,86 @@
+import { expect, test } from 'vitest'
+import { textsOf } from '../../../../apps/server/tests/support/chat'
+import { ok } from '../../../../apps/server/tests/support/client'
+import { formGroup } from '../../../../apps/server/tests/support/safety'
+import { useServer } from '../../../../apps/server/tests/support/server'
+import { KEPT } from '../../features/chat/engine/core/history'
+import { numerals, startChat } from './start-chat'
+
+const server = useServer()
+const setUp = () => startChat(server)
+
+test('an open chat catches up after a reconnect, and fills a gap that a later message shows', async () => {
+  const { phone, asha, ravi, channelId, shows } = await setUp()
+  phone.open(channelId)
+  phone.setOnline(false)
+  for (const text of '123') await ravi.say(channelId, text)
+  phone.setOnline(true)
+  await shows('1 received', '2 received', '3 received')
+  await expect.poll(() => phone.app.queryClient.isFetching()).toBe(0)
+
+  const room = server.context.io.in(`user:${asha.id}`)
+  const sockets = await room.fetchSockets()
+  for (const socket of sockets) socket.leave(`user:${asha.id}`)
+  await ravi.say(channelId, '4')
+  for (const socket of sockets) socket.join(`user:${asha.id}`)
+  await ravi.say(channelId, '5')
+  await shows(...numerals(5).map((text) => `${text} received`))
+  await expect.poll(() => phone.channel(channelId)?.unreadCount).toBe(5)
+})
+
+test('a chat that was never opened can be read offline, and the read mark follows later', async () => {
+  const { phone, ravi, channelId, shows } = await setUp()
+  await ravi.say(channelId, 'hello')
+  await expect.poll(() => phone.savedCache().match(/hello/g)).toHaveLength(2)
+  await phone.restart({ isOnline: false })
+  await shows('hello received')
+
+  phone.app.markRead(channelId, 1)
+  await expect.poll(phone.savedCache).toContain('"unreadCount":0')
+  await phone.restart({ isOnline: true })
+  expect(await ravi.next('channel:read')).toMatchObject({ seq: 1 })
+  expect(phone.channel(channelId)?.unreadCount).toBe(0)
+})
+
+test('a chat that is not open keeps only its newest messages, and the rest load on demand', async () => {
+  const { phone, ravi, channelId } = await setUp()
+  const texts = numerals(KEPT.messages + 30)
+  const held = () => textsOf(phone.items(channelId))
+  await expect.poll(() => phone.app.queryClient.isFetching()).toBe(0)
+  await Promise.all(texts.map((text) => ravi.say(channelId, text)))
+  await expect.poll(held).toEqual(texts.slice(-KEPT.messages))
+
+  await phone.app.currentChats().loadOlder(channelId)
+  expect(held()).toEqual(texts)
+})
+
+test('a long absence loads a bounded copy, and opening the chat loads back to the first unread', async () => {
+  const { phone, ravi, channelId } = await setUp()
+  const texts = numerals(KEPT.messages + 30)
+  const held = () => textsOf(phone.items(channelId))
+  phone.setOnline(false)
+  await Promise.all(texts.map((text) => ravi.say(channelId, text)))
+  phone.setOnline(true)
+  await expect.poll(held).toEqual(texts.slice(-KEPT.messages))
+
+  phone.open(channelId)
+  await expect.poll(held).toEqual(texts)
+})
+
+test('a deleted sender loses their name in the saved copy too, with no chat open', async () => {
+  const { phone, asha, ravi, channelId } = await setUp()
+  const group = await formGroup(asha, ravi)
+  const senders: string[] = []
+  phone.app.onIncomingMessage(({ sender }) => senders.push(sender.displayName))
+  await ravi.say(channelId, 'direct')
+  await ravi.say(group.channelId, 'in the group')
+  await expect.poll(() => senders).toEqual(['Ravi', 'Ravi'])
+  await expect.poll(phone.savedCache).toContain('in the group')
+
+  await ok(ravi.delete('/users/me'))
+  await expect.poll(phone.savedCache).not.toContain('Ravi')
+  await phone.restart({ isOnline: false })
+  for (const id of [channelId, group.channelId]) {
+    expect(phone.items(id)).toMatchObject([{ sender: { deleted: true } }])
+  }
+})
