@@ -33,6 +33,7 @@ export function PhotoField({ name, value, onChange, ...props }: PhotoFieldProps)
   const chooseButton = useRef<View>(null)
   const [isPreparing, setIsPreparing] = useState(false)
   const [problem, setProblem] = useState<PhotoProblem>()
+  const [unshownUri, setUnshownUri] = useState<string>()
 
   async function choose(): Promise<void> {
     setProblem(undefined)
@@ -40,6 +41,7 @@ export function PhotoField({ name, value, onChange, ...props }: PhotoFieldProps)
     setIsPreparing(false)
     if (!picked) return
     if ('problem' in picked) return setProblem(picked.problem)
+    if (!picked.hasPreview) setUnshownUri(picked.uri)
     onChange({ ...value, uri: picked.uri })
     announce(t('photos.chosen'))
   }
@@ -80,6 +82,7 @@ export function PhotoField({ name, value, onChange, ...props }: PhotoFieldProps)
             />
           ) : null}
         </Wrap>
+        {value.uri === unshownUri && <Text size='small'>{t('photos.noPreview')}</Text>}
         <FieldError message={fieldMessage(problem ?? props.error)} />
       </YStack>
       <Text size='small' tone='muted'>

@@ -11,7 +11,7 @@ import { keepAsJpeg } from './photo-file'
 const JPEG_QUALITY = 0.85
 const HEIC_TYPE = /^image\/hei[cf]/
 
-type Picked = { uri: string } | { problem: PhotoProblem }
+type Picked = { uri: string; hasPreview: boolean } | { problem: PhotoProblem }
 
 /** The middle square, no larger than is ever shown. Drawing it anew drops the file's GPS tags. */
 async function shrink(uri: string): Promise<string> {
@@ -42,10 +42,12 @@ async function prepare({
   if ((fileSize ?? 0) > MAX_PHOTO_BYTES) return { problem: 'photo_too_large' }
   if (width * height > MAX_PHOTO_PIXELS) return { problem: 'too_many_pixels' }
   try {
-    return { uri: await shrink(uri) }
+    return { uri: await shrink(uri), hasPreview: true }
   } catch {
     // Most browsers and older Androids cannot read HEIC. The server can.
-    return HEIC_TYPE.test(mimeType ?? '') ? { uri } : { problem: 'not_a_picture' }
+    return HEIC_TYPE.test(mimeType ?? '')
+      ? { uri, hasPreview: false }
+      : { problem: 'not_a_picture' }
   }
 }
 

@@ -13,6 +13,7 @@ export async function uploadPhoto(
   { uri, description }: { uri: string; description: string },
   onProgress?: (fraction: number) => void,
 ): Promise<User> {
+  onProgress?.(0)
   const file = await toFormFile(uri).catch(() => {
     throw new ApiError('invalid', { photo: 'not_a_picture' })
   })

@@ -2,6 +2,7 @@ import { announce } from '@saathi/ui/announce'
 import { Button } from '@saathi/ui/button'
 import { ConfirmSheet } from '@saathi/ui/confirm-sheet'
 import { FieldError } from '@saathi/ui/field-error'
+import { Text } from '@saathi/ui/text'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactNode, useState } from 'react'
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form'
@@ -20,6 +21,8 @@ type FormPageProps<Values extends FieldValues, Output> = {
   warningFor?: (values: Output) => string | false
   /** Closes the screen with no question, as when what it edits has been removed. */
   isDone?: boolean
+  /** A field's error may be out of sight, so the button also says that there is one. */
+  isLong?: boolean
   children: ReactNode
 }
 
@@ -56,6 +59,11 @@ export function FormPage<Values extends FieldValues, Output>({
   const footer = (
     <>
       <FieldError message={failure} />
+      {props.isLong && Object.keys(form.formState.errors).length > 0 && (
+        <Text size='small' tone='danger'>
+          {t('profiles.form.fixMarked')}
+        </Text>
+      )}
       <Button label={t('common.save')} isBusy={saving.isPending} onPress={() => submit()} />
     </>
   )

@@ -1,3 +1,4 @@
+import type { Profile } from '@saathi/core/profiles/schemas'
 import { EmptyState } from '@saathi/ui/empty-state'
 import { Wrap } from '@saathi/ui/stacks'
 import UserRoundX from 'lucide-react-native/icons/user-round-x'
@@ -7,7 +8,6 @@ import { Page } from '../../components/page'
 import { QueryState } from '../../components/query-state'
 import { useParams } from '../../navigation/hooks'
 import { useMe } from '../../stores/session'
-import { hasErrorCode } from '../../utils/api-error'
 import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
 import { ConnectionActions } from '../connections/connection-actions'
 import { SafetyActions } from '../safety/safety-actions'
@@ -16,13 +16,27 @@ import { ProfileView } from './profile-view'
 import { asOwn } from './shown-profile'
 import { useProfile } from './use-profile'
 
+function LoadedProfile({ profile }: { profile: Profile }): ReactNode {
+  if (profile.userId === useMe().id) return <ProfileView isNameHidden profile={asOwn(profile)} />
+  const actions = (
+    <>
+      <ConnectionActions profile={profile} />
+      <Wrap justifyContent='center'>
+        <SafetyActions isCompact person={profile} />
+      </Wrap>
+      <BadgeNote profile={profile} />
+    </>
+  )
+  return <ProfileView isNameHidden profile={profile} actions={actions} />
+}
+
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation()
-  const me = useMe()
-  const query = useProfile(useParams<'Profile'>().profileId)
-  const isBlocked = useBlockedUserIds().has(query.data?.userId ?? '')
+  const { profileId } = useParams<'Profile'>()
+  const query = useProfile(profileId)
+  const isBlocked = useBlockedUserIds().has(query.data?.userId ?? profileId)
 
-  if (isBlocked || hasErrorCode(query.error, 'not_found')) {
+  if (isBlocked || query.data === null) {
     return (
       <Page title={t('profiles.title')} focusKey='gone'>
         <EmptyState
@@ -37,25 +51,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Page title={query.data?.displayName ?? t('profiles.title')}>
       <QueryState query={query}>
-        {(profile) =>
-          profile.userId === me.id ? (
-            <ProfileView isNameHidden profile={asOwn(profile)} />
-          ) : (
-            <ProfileView
-              isNameHidden
-              profile={profile}
-              actions={
-                <>
-                  <ConnectionActions profile={profile} />
-                  <Wrap justifyContent='center'>
-                    <SafetyActions isCompact person={profile} />
-                  </Wrap>
-                  <BadgeNote profile={profile} />
-                </>
-              }
-            />
-          )
-        }
+        {(profile) => profile && <LoadedProfile profile={profile} />}
       </QueryState>
     </Page>
   )

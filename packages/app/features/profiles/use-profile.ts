@@ -3,13 +3,22 @@ import type { Profile } from '@saathi/core/profiles/schemas'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { useActingWardId } from '../../stores/acting'
 import { callApi } from '../../utils/api'
+import { hasErrorCode } from '../../utils/api-error'
 
-/** A profile as the user, or the ward they act for, sees it. */
-export function useProfile(id: string): UseQueryResult<Profile> {
+/** An answer and not an error, so that it replaces the saved copy, which would show offline. */
+function goneAsNull(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) return null
+  throw error
+}
+
+/** A profile as the user, or the ward they act for, sees it. Null when they may not see it. */
+export function useProfile(id: string): UseQueryResult<Profile | null> {
   const actingForWardId = useActingWardId()
   return useQuery({
     queryKey: ['profiles', id, actingForWardId ?? null],
     queryFn: ({ signal }) =>
-      callApi(getProfileRoute, { params: { id }, query: { actingForWardId }, signal }),
+      callApi(getProfileRoute, { params: { id }, query: { actingForWardId }, signal }).catch(
+        goneAsNull,
+      ),
   })
 }

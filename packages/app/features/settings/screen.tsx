@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next'
 import { LanguageChoice } from '../../components/language-choice'
 import { Page } from '../../components/page'
 import { useAppNavigation } from '../../navigation/hooks'
+import { DownloadDataButton } from '../deletion/download-data-button'
 import { NotificationsSwitch } from '../notifications/notifications-switch'
 import { queueWrite } from '../outbox/writes'
 import { SignOutButton } from './sign-out-button'
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactNode {
           />
         ))}
       </YStack>
+      <DownloadDataButton />
       <SignOutButton />
     </Page>
   )

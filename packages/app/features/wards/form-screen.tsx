@@ -21,6 +21,7 @@ function WardEditor({ ward }: { ward?: Ward }): ReactNode {
   const [isRemoved, setIsRemoved] = useState(false)
   return (
     <FormPage
+      isLong
       title={ward ? t('wards.editTitle', { name: ward.displayName }) : t('wards.add')}
       form={form}
       save={(values) => (ward ? editWard(ward.id, values) : addWard(values, clientId))}

@@ -1,7 +1,6 @@
 import { MAX_AGE } from '@saathi/core/profiles/age'
-import { ChoiceRow } from '@saathi/ui/choice-row'
+import { CheckboxGroup } from '@saathi/ui/choice-group'
 import { Field } from '@saathi/ui/field'
-import { FieldError } from '@saathi/ui/field-error'
 import { YStack } from '@saathi/ui/stacks'
 import { SwitchRow } from '@saathi/ui/switch-row'
 import type { ReactNode } from 'react'
@@ -34,17 +33,18 @@ function AgeField({ value, onChange, error, ref }: FieldProps<string>): ReactNod
   )
 }
 
-function ConsentField({ value, onChange, error }: FieldProps<boolean>): ReactNode {
+function ConsentField({ value, onChange, error, ref }: FieldProps<boolean>): ReactNode {
   const { t } = useTranslation()
   return (
-    <YStack gap='xs'>
-      <ChoiceRow
-        label={t('wards.form.consent')}
-        isSelected={value}
-        onPress={() => onChange(!value)}
-      />
-      <FieldError message={fieldMessage(error)} />
-    </YStack>
+    <CheckboxGroup
+      ref={ref}
+      layout='rows'
+      label={t('wards.form.confirm')}
+      options={[{ value: 'given', label: t('wards.form.consent') }]}
+      value={value ? ['given'] : []}
+      onChange={(ticked) => onChange(ticked.length > 0)}
+      error={fieldMessage(error)}
+    />
   )
 }
 

@@ -12,4 +12,5 @@ export const photos = {
     'Screen readers read this to people who cannot see the photo. For example: Smiling, with short hair and glasses.',
   sending: 'Sending your photo',
   sent: '{{percent}}% of your photo is sent.',
+  noPreview: 'We have your photo. You will see it after you save.',
 } as const

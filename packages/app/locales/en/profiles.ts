@@ -95,6 +95,7 @@ export const profiles = {
   },
   form: {
     queued: 'Your change is waiting. We will send it when we can connect.',
+    fixMarked: 'Not saved yet. Check the marked answers.',
     warningTitle: 'Before you save',
     saveAnyway: 'Yes, save',
     leaveTitle: 'Leave without saving?',

@@ -20,7 +20,7 @@ export const wards = {
     name: 'Their name',
     nameHint: 'A first name is enough.',
     age: 'Their age',
-    ageHint: 'They must be 18 or over. We add a year each year.',
+    ageHint: 'They must be 18 or over. We keep the age up to date.',
     notAnAge: 'Type their age as a number, like 25.',
     gender: 'Their gender',
     interests: 'Their interests',
@@ -31,6 +31,7 @@ export const wards = {
     bio: 'About them (optional)',
     bioHint: 'Ask them what they want to say. Do not add a phone number or email address.',
     talk: 'How they like to talk (optional)',
+    confirm: 'Please confirm',
     consent: 'I am their parent or guardian, and they know about this profile.',
   },
 } as const

@@ -95,6 +95,7 @@ export const profiles: Translation<'profiles'> = {
   },
   form: {
     queued: 'आपका बदलाव अभी भेजा नहीं गया है। कनेक्शन मिलते ही हम इसे भेज देंगे।',
+    fixMarked: 'अभी सहेजा नहीं गया। निशान लगे जवाब जाँचें।',
     warningTitle: 'सहेजने से पहले',
     saveAnyway: 'हाँ, सहेजें',
     leaveTitle: 'बिना सहेजे जाएँ?',

@@ -1,0 +1,79 @@
+import { addWard, itemsOf } from '../../../apps/server/tests/support/safety'
+import { expectAccessible } from '../support/accessibility'
+import { expect, test } from '../support/fixtures'
+import { LARGE_TEXT } from '../support/open-app'
+import { screenshot, title } from '../support/page'
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
+
+test('a caregiver adds, edits, searches for and removes a ward', async ({ server, openApp }) => {
+  const caregiver = await server.join({ role: 'caregiver' })
+  const page = await openApp({ as: caregiver, path: '/wards' })
+  await expect(page.getByRole('heading', { name: 'No one yet' })).toBeVisible()
+  await press(page, 'Add a person')
+  const age = page.getByRole('textbox', { name: 'Their age' })
+  await page.getByRole('textbox', { name: 'Their name' }).fill('Arun')
+  await age.fill('17')
+  await press(page, 'Save')
+  await expect(page.getByRole('alert')).toHaveText([
+    'They must be 18 or over.',
+    'Choose one to go on.',
+    'Tick this box to go on.',
+  ])
+  await expect(age).toBeFocused()
+  await screenshot(page, 'ward-form')
+  await expectAccessible(page)
+
+  await age.fill('२५')
+  await page.getByRole('radio', { name: 'Man', exact: true }).click()
+  await press(page, 'Save')
+  await expect(page.getByRole('checkbox', { name: 'I am their parent or guardian' })).toBeFocused()
+  await page.keyboard.press('Space')
+  await press(page, 'Save')
+  await expect(
+    page.getByRole('button', { name: 'Arun, Managed by caregiver, 25 years old' }),
+  ).toBeVisible()
+  await screenshot(page, 'wards')
+  await expectAccessible(page)
+
+  await press(page, 'Edit Arun')
+  await page.getByRole('textbox', { name: 'Find a disability' }).fill('autism')
+  await page.getByRole('checkbox', { name: /^Autis/ }).click()
+  await press(page, 'Save')
+  await press(page, 'Find friends for Arun')
+  await expect(page.getByRole('radio', { name: /Arun/ })).toBeChecked()
+  expect(await itemsOf(caregiver, '/wards')).toMatchObject([
+    { age: 25, gender: 'man', disabilities: ['autism'] },
+  ])
+
+  await press(page, 'Menu')
+  await press(page, 'People I care for')
+  await press(page, 'Edit Arun')
+  await press(page, 'Remove this person')
+  await press(page.getByRole('dialog', { name: 'Remove Arun?' }), 'Remove')
+  await expect(page.getByRole('heading', { name: 'No one yet' })).toBeVisible()
+  const search = page.waitForResponse(/users\/search(?!.*actingForWardId)/)
+  await page.goto('/discover')
+  expect((await search).status()).toBe(200)
+})
+
+test('five wards and the form fit at 200% text in Hindi', async ({ server, openApp }) => {
+  const caregiver = await server.join({ role: 'caregiver' })
+  for (const name of ['अरुण', 'Lakshminarayanan', 'सीमा', 'Joe', 'Ana'])
+    await addWard(caregiver, name)
+  const page = await openApp({
+    as: caregiver,
+    path: '/wards',
+    language: 'hi',
+    theme: 'light',
+    ...LARGE_TEXT,
+  })
+  const edit = page.getByRole('button', { name: 'बदलें: अरुण' })
+  await edit.scrollIntoViewIfNeeded()
+  await expect(page.getByRole('button', { name: 'व्यक्ति जोड़ें' })).toBeHidden()
+  await screenshot(page, 'wards-large')
+  await expectAccessible(page)
+  await edit.click()
+  await expect(title(page)).toHaveText('अरुण की प्रोफ़ाइल बदलें')
+  await expectAccessible(page)
+})
