@@ -5,10 +5,9 @@ import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { guideThrough } from '../support/onboarding'
 import { LARGE_TEXT } from '../support/open-app'
-import { screenshot } from '../support/page'
 
-const inspecting = (page: Page, name: string, only?: string[]) => async (step: string) => {
-  if (process.env.SHOTS) await screenshot(page, `${name}-${step}`)
+/** Checks each step, or only those whose look no other journey has checked. */
+const inspecting = (page: Page, only?: string[]) => async (step: string) => {
   if (!only || only.includes(step)) await expectAccessible(page)
 }
 
@@ -23,7 +22,7 @@ test('a member in India joins in Hindi at 200% text, with her location and a pho
     permissions: ['geolocation'],
     geolocation: { latitude: 26.851234, longitude: 80.946789 },
   })
-  const guide = guideThrough(page, { language: 'hi', inspect: inspecting(page, 'member') })
+  const guide = guideThrough(page, { language: 'hi', inspect: inspecting(page) })
   const email = await guide.signIn(server)
   await guide.basics({
     accountType: 'सदस्य',
@@ -87,7 +86,7 @@ test('a caregiver in the US joins in English at 200% text, with two wards and no
     timezoneId: 'America/New_York',
     permissions: [],
   })
-  const guide = guideThrough(page, { inspect: inspecting(page, 'caregiver') })
+  const guide = guideThrough(page, { inspect: inspecting(page) })
   const email = await guide.signIn(server)
   await guide.basics({
     accountType: 'Caregiver',
@@ -142,7 +141,7 @@ test('a supporter in the US joins in Hindi at 200% text, far from the city they 
     permissions: ['geolocation'],
     geolocation: { latitude: 34.05, longitude: -118.24 },
   })
-  const inspect = inspecting(page, 'supporter', ['location'])
+  const inspect = inspecting(page, ['location'])
   const guide = guideThrough(page, { language: 'hi', inspect })
   const email = await guide.signIn(server)
   await guide.basics({

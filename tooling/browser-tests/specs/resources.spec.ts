@@ -1,7 +1,7 @@
 import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { goOffline, screenshot } from '../support/page'
+import { goOffline } from '../support/page'
 import { openFromMenu } from '../support/sign-in'
 
 test('Resources starts in the own country, filters, and opens a site apart from the app', async ({
@@ -13,7 +13,6 @@ test('Resources starts in the own country, filters, and opens a site apart from 
   const rows = page.getByRole('list', { name: 'Organizations' }).getByRole('link')
   await expect(rows).toHaveCount(35)
   await expect(page.getByRole('link', { name: 'Emergency: call 9 1 1' })).toBeVisible()
-  if (process.env.SHOTS) await screenshot(page, 'resources')
 
   await page.getByRole('radio', { name: 'India' }).click()
   await page.getByRole('radio', { name: 'Education' }).click()
