@@ -5,6 +5,7 @@ import { ok } from '../../../../apps/server/tests/support/client'
 import { befriend } from '../../../../apps/server/tests/support/people'
 import { block, caughtUp } from '../../../../apps/server/tests/support/safety'
 import { setClock, useServer } from '../../../../apps/server/tests/support/server'
+import { startPhone } from './phone'
 import { numerals, startChat } from './start-chat'
 
 const server = useServer({ LOG_LEVEL: 'silent' })
