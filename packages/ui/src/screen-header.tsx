@@ -3,6 +3,7 @@ import type { View } from 'react-native'
 import { Heading } from './heading'
 import { Column, XStack, YStack } from './stacks'
 import { Text } from './text'
+import { space } from './theme/metrics'
 import { useTextScale } from './theme/use-text-scale'
 
 export type ScreenHeaderProps = {
@@ -12,42 +13,53 @@ export type ScreenHeaderProps = {
   isTitleSmall?: boolean
   leading?: ReactNode
   trailing?: ReactNode
+  /** Stands between the buttons. The title then goes under them, with the whole width. */
+  bar?: ReactNode
 }
+
+/** With the bar's own padding, this lines up with the body's. */
+const INDENT = space.lg - space.xs
 
 export function ScreenHeader(props: ScreenHeaderProps & { headingRef: Ref<View> }): ReactNode {
   const titleWidth = 150 * Math.min(useTextScale(), 1.6)
+  const titles = (
+    <>
+      <Heading ref={props.headingRef} level={1} size={props.isTitleSmall ? 'title' : 'heading'}>
+        {props.title}
+      </Heading>
+      {props.subtitle ? (
+        <Text size='caption' tone='muted'>
+          {props.subtitle}
+        </Text>
+      ) : null}
+    </>
+  )
+
   return (
-    <Column
-      flexDirection='row'
-      flexWrap='wrap'
-      alignItems='center'
-      padding='xs'
-      paddingTop='sm'
-      minHeight={62}
-    >
-      <XStack flexGrow={1} flexShrink={1} flexBasis={titleWidth} gap='xxs'>
-        {props.leading}
-        <YStack flex={1} paddingLeft={props.leading ? 0 : 11}>
-          <Heading ref={props.headingRef} level={1} size={props.isTitleSmall ? 'title' : 'heading'}>
-            {props.title}
-          </Heading>
-          {props.subtitle ? (
-            <Text size='caption' tone='muted'>
-              {props.subtitle}
-            </Text>
-          ) : null}
-        </YStack>
-      </XStack>
-      {props.trailing ? (
-        <XStack
-          marginLeft='auto'
-          gap='xxs'
-          maxWidth='100%'
-          flexWrap='wrap'
-          justifyContent='flex-end'
-        >
-          {props.trailing}
+    <Column padding='xs' paddingTop='sm'>
+      <XStack flexWrap='wrap' minHeight='target'>
+        <XStack flexGrow={1} flexShrink={1} flexBasis={props.bar ? 0 : titleWidth} gap='xxs'>
+          {props.leading}
+          <YStack flex={1} paddingLeft={props.leading ? 0 : INDENT}>
+            {props.bar ?? titles}
+          </YStack>
         </XStack>
+        {props.trailing ? (
+          <XStack
+            marginLeft='auto'
+            gap='xxs'
+            maxWidth='100%'
+            flexWrap='wrap'
+            justifyContent='flex-end'
+          >
+            {props.trailing}
+          </XStack>
+        ) : null}
+      </XStack>
+      {props.bar ? (
+        <YStack paddingHorizontal={INDENT} paddingTop='xs'>
+          {titles}
+        </YStack>
       ) : null}
     </Column>
   )
