@@ -35,5 +35,12 @@ export function build(): void {
 
 /** Runs the `saathi` command in this process, with this process's arguments and signals. */
 export async function runServer(): Promise<void> {
+  // Stopping npm ends only the shell between it and this process, which would go on serving.
+  const shell = process.ppid
+  const watch = setInterval(() => {
+    if (process.ppid === shell) return
+    clearInterval(watch)
+    process.kill(process.pid, 'SIGTERM')
+  }, 200).unref()
   await import(pathToFileURL(SERVER_BUNDLE).href)
 }
