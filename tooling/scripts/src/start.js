@@ -1,4 +1,0 @@
-import { build, runServer } from './built-server'
-
-build()
-await runServer()
