@@ -177,6 +177,10 @@ describe('to the blocked person, the blocker looks as a suspended account does',
     reader.socket.onAny((...event) => events.push(event))
 
     await (cause === 'block' ? block(other, reader) : suspend(moderator, other))
+    if (cause === 'block') {
+      await ok(other.patch('/users/me', { displayName: 'New Name' }))
+      await ok(other.patch(`/wards/${ward.id}`, { displayName: 'New Ward Name' }))
+    }
     await caughtUp(reader)
     const seen: Record<string, Json> = { events: [...events] }
     for (const [index, path] of paths.entries()) seen[index] = [path, bare(await reader.get(path))]

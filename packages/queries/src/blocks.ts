@@ -10,7 +10,14 @@ type BlockedRow = { id: string; profileId: string; createdAt: Date }
 
 /** False when the block was already there. */
 export async function insertBlock(tx: Db, block: typeof blocks.$inferInsert): Promise<boolean> {
-  return (await tx.insert(blocks).values(block).onConflictDoNothing().returning()).length > 0
+  const blockerNames = sql`(
+    select jsonb_object_agg(id, display_name) from profiles where user_id = ${block.blockerId})`
+  const added = await tx
+    .insert(blocks)
+    .values({ ...block, blockerNames })
+    .onConflictDoNothing()
+    .returning()
+  return added.length > 0
 }
 
 /** False when there was no such block. */

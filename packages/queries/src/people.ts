@@ -27,6 +27,9 @@ const selectPeople = oncePerHandle((db) =>
       ownerName: ownProfile.displayName,
       isDeleted: sql<boolean>`${accounts.deletedAt} is not null or ${profiles.removedAt} is not null`,
       isVisible: sql<boolean>`${profiles.removedAt} is null and ${maySee(sql.placeholder('viewerId'), users.id)}`,
+      namesAtBlock: sql<Record<string, string> | null>`(
+        select b.blocker_names from blocks b
+        where b.blocker_id = ${users.id} and b.blocked_id = ${sql.placeholder('viewerId')})`,
     })
     .from(profiles)
     .innerJoin(users, eq(users.id, profiles.userId))
@@ -36,6 +39,15 @@ const selectPeople = oncePerHandle((db) =>
     .prepare('load_people'),
 )
 
+function withNames(row: PersonRow, names: Record<string, string>): PersonRow {
+  const { profile, ownerName } = row
+  return {
+    ...row,
+    profile: { ...profile, displayName: names[profile.id] ?? profile.displayName },
+    ownerName: names[profile.userId] ?? ownerName,
+  }
+}
+
 /** Any number of profiles in one query, each with whether this viewer may see it. */
 export async function loadPeople(
   db: Db,
@@ -43,7 +55,12 @@ export async function loadPeople(
   profileIds: readonly string[],
 ): Promise<Map<string, PersonRow>> {
   const rows = await selectPeople(db).execute({ viewerId, profileIds })
-  return new Map(rows.map((row) => [row.profile.id, row]))
+  return new Map(
+    rows.map(({ namesAtBlock, ...row }) => [
+      row.profile.id,
+      namesAtBlock ? withNames(row, namesAtBlock) : row,
+    ]),
+  )
 }
 
 export async function findPerson(

@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
+import { index, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
 import { createdAt } from './columns'
 import { profiles } from './profiles'
 import { users } from './users'
@@ -15,6 +15,8 @@ export const blocks = pgTable(
       .references(() => users.id),
     /** The blocked account's profile that the blocker knew it by. */
     profileId: uuid().references(() => profiles.id),
+    /** The blocker's names at the time, by profile id. The blocked person learns no later one. */
+    blockerNames: jsonb().$type<Record<string, string>>(),
     createdAt: createdAt(),
   },
   (table) => [
