@@ -26,8 +26,13 @@ export function registerSearch({ app, serve, db, scheduler }: Context): void {
   const recount = async (): Promise<void> => {
     census = await takeCensus(db)
   }
-  // After listening, because search is right without a census, only slower.
-  app.addHook('onListen', recount)
+  // Search is right without a census, only slower, so the start does not wait for the first.
+  let first: Promise<void> | undefined
+  app.addHook('onListen', async () => {
+    first = recount()
+    await first
+  })
+  app.addHook('preClose', async () => void (await Promise.allSettled([first])))
   scheduler.sweep(recount)
   const engine = createSearchEngine(db, () => census)
   let cursorKey: Buffer | undefined

@@ -3,6 +3,7 @@ import { Chip } from '@saathi/ui/chip'
 import { focusOn } from '@saathi/ui/focus'
 import { List } from '@saathi/ui/list'
 import { YStack } from '@saathi/ui/stacks'
+import { useIsShort } from '@saathi/ui/use-text-scale'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -25,6 +26,7 @@ import { useSummary } from './use-summary'
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation()
   const city = useCodeLabels().city(useMe().place)
+  const isShort = useIsShort()
   const searcher = useSearcher()
   const results = useResults(searcher)
   const summary = useSummary(results)
@@ -42,10 +44,21 @@ export function SearchScreen(): ReactNode {
     focusOn(filtersButton)
   }
 
+  // With very large text it scrolls with the list, to leave the results room.
+  const opener = (
+    <Chip
+      ref={filtersButton}
+      icon={SlidersHorizontal}
+      label={t('search.filters')}
+      onPress={() => setIsFiltering(true)}
+    />
+  )
+  const near = isShort ? undefined : t('search.near', { city })
   const header = (
     <>
       <YStack gap='md' paddingHorizontal='lg' paddingVertical='xs'>
         <ActingSwitcher />
+        {isShort && opener}
         <FilterChips
           searcher={searcher}
           summary={summary}
@@ -74,19 +87,8 @@ export function SearchScreen(): ReactNode {
     <Page
       body='fixed'
       title={t('navigation.Discover')}
-      subtitle={
-        wardName ? t('search.acting.current', { name: wardName }) : t('search.near', { city })
-      }
-      trailing={
-        <YStack marginRight={11}>
-          <Chip
-            ref={filtersButton}
-            icon={SlidersHorizontal}
-            label={t('search.filters')}
-            onPress={() => setIsFiltering(true)}
-          />
-        </YStack>
-      }
+      subtitle={wardName ? t('search.acting.current', { name: wardName }) : near}
+      trailing={!isShort && <YStack marginRight={11}>{opener}</YStack>}
     >
       <List
         label={t('search.results')}

@@ -53,33 +53,35 @@ export function createSearchEngine(db: Db, currentCensus: () => Census): SearchE
 
     for (let after = start; after.band < rings.length && hits.length < count; ) {
       const wanted = count - hits.length
-      const batch: (Shape & RingPlan)[] = []
+      const shapes: Shape[] = []
+      const plans: RingPlan[] = []
       let likelyMatches = 0
       for (const ring of rings.slice(after.band)) {
         const shape = shapeOf(searcher, ring, census)
-        const plan = forRing(shape, wanted, sharedOf(batch.length ? START.rank : after.rank))
-        batch.push({ ...shape, ...plan })
+        const plan = forRing(shape, wanted, sharedOf(shapes.length ? START.rank : after.rank))
+        shapes.push(shape)
+        plans.push(plan)
         likelyMatches += plan.likelyMatches
         if (likelyMatches >= wanted * PAGES_IN_HAND) break
       }
       const found = await statement.execute({
-        ...conditions,
         userId: searcher.userId,
         lngCell: searcher.lngCell,
         ownLists,
         coveringLists,
-        depths: batch.map((ring) => ring.depth),
-        likelyShared: batch.map((ring) => ring.likelyShared),
-        firsts: batch.map((ring) => ring.firsts),
-        lasts: batch.map((ring) => ring.lasts),
-        edges: [batch[0]?.innerEdge, ...batch.map((ring) => ring.outerEdge)],
+        depths: plans.map((ring) => ring.depth),
+        likelyShared: plans.map((ring) => ring.likelyShared),
+        firsts: shapes.map((ring) => ring.firsts),
+        lasts: shapes.map((ring) => ring.lasts),
+        edges: [shapes[0]?.innerEdge, ...shapes.map((ring) => ring.outerEdge)],
         firstBand: after.band,
         afterRank: after.rank,
         afterId: after.id,
         wanted,
+        ...conditions,
       })
       hits.push(...found)
-      after = { ...START, band: after.band + batch.length }
+      after = { ...START, band: after.band + shapes.length }
     }
     return hits
   }
