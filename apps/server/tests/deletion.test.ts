@@ -124,6 +124,8 @@ it('erasure leaves none of the details in any table, also when two sweeps run at
   await (await person.connect()).say(channelId, 'Hello there')
   await report(buddy, person)
   await report(buddy, ward)
+  await block(person, await server.join())
+  await block(await server.join(), ward)
 
   const details = [
     ...[
