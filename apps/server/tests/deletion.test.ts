@@ -111,7 +111,7 @@ it('erasure leaves none of the details in any table, also when two sweeps run at
   })
   const ward = await addWard(person, 'Quillon')
   await ok(person.patch(`/wards/${ward.id}`, { disabilities: ['thalassemia'] }))
-  const { photoUrl } = await ok(putPhoto(person, await taggedJpeg(), 'Wearing a mauve scarf'))
+  await ok(putPhoto(person, await taggedJpeg(), 'Wearing a mauve scarf'))
   await insertPasskey(server.db, {
     accountId: person.id,
     credentialId: 'own-credential',
@@ -127,6 +127,7 @@ it('erasure leaves none of the details in any table, also when two sweeps run at
   await block(person, await server.join())
   await block(await server.join(), ward)
 
+  const { photoUrl } = await ok(person.get('/users/me'))
   const details = [
     ...[
       person.email,
