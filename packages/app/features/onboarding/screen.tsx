@@ -49,7 +49,7 @@ export function OnboardingScreen(): ReactNode {
   const Body = BODIES[step]
   const frame = {
     subtitle: t(step in OPTIONAL_STEPS ? 'onboarding.optionalStep' : 'onboarding.step', count),
-    banner: <StepBar steps={steps} done={count.number} />,
+    bar: <StepBar steps={steps} done={count.number} />,
     trailing: <OptionsButton />,
   }
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 /** Decoration: the heading's "Step 3 of 14" says the same in words. */
 export function StepBar({ done, steps }: { done: number; steps: readonly string[] }): ReactNode {
   return (
-    <XStack aria-hidden gap={3} paddingBottom='xs'>
+    <XStack aria-hidden gap={3}>
       {steps.map((step, at) => (
         <YStack
           key={step}
