@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { CALL_EVENTS_PER_MINUTE } from '@saathi/api/calls/socket'
 import { MAX_SIGNAL_LENGTH } from '@saathi/core/calls/events'
-import { describe, expect, test } from 'vitest'
+import { beforeAll, describe, expect, test } from 'vitest'
 import {
   accept,
   connect,
@@ -21,6 +21,8 @@ import { block, caughtUp, formGroup, suspend } from './support/safety'
 import { setClock, useServer } from './support/server'
 
 const server = useServer()
+// Calls are then checked only when a test asks, or by the server's alarm for a near deadline.
+beforeAll(() => server.context.scheduler.stop())
 
 async function buddies() {
   const pair = await twoBuddies(server)

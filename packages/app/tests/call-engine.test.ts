@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events'
+import fc from 'fast-check'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { createStore } from 'zustand/vanilla'
 import { startCallEngine } from '../features/calls/engine/engine'
@@ -161,4 +162,47 @@ test('signing out closes the call, and the device rings no more', async () => {
   server.emit('call:incoming', { ...INFO, callId: 'another' })
   expect(transport.close).toHaveBeenCalled()
   expect(state()).toEqual({ confirmations: [] })
+})
+
+test('whatever happens, devices open only when asked for and close with the call', async () => {
+  type App = ReturnType<typeof setUp>
+  const hear =
+    (event: string, fields = {}) =>
+    (app: App) =>
+      app.server.emit(event, { ...INFO, ...fields })
+  const steps = {
+    dial: (app: App) => void app.engine.dial(VIDEO),
+    accept: (app: App) => void app.engine.accept(),
+    hangUp: (app: App) => app.engine.hangUp(),
+    deny: (app: App) => app.answerPrompt(undefined),
+    wait: () => vi.advanceTimersByTimeAsync(30_000),
+    ringing: hear('call:ringing'),
+    incoming: hear('call:incoming', { callId: 'theirs' }),
+    accepted: hear('call:accept'),
+    live: hear('call:connected', { seconds: 60 }),
+    ended: hear('call:ended', { reason: 'hung_up' }),
+    refused: hear('refused', { event: 'call:invite' }),
+    disconnect: hear('disconnect'),
+  }
+  const names = fc.constantFrom('allow' as const, ...(Object.keys(steps) as (keyof typeof steps)[]))
+
+  const property = fc.asyncProperty(
+    fc.array(names, { maxLength: 40, size: 'max' }),
+    async (script) => {
+      const app = setUp()
+      const opened: ReturnType<typeof fakeTransport>[] = []
+      for (const name of script) {
+        const asked = app.prompts.length
+        if (name !== 'allow') await steps[name](app)
+        else if (asked > 0) opened.push(await app.allow())
+        if (name !== 'dial' && name !== 'accept')
+          expect(app.prompts.length).toBeLessThanOrEqual(asked)
+        const { call } = app.state()
+        const inUse = opened.filter(({ close }) => close.mock.calls.length === 0)
+        expect(inUse.length).toBeLessThanOrEqual(call && call.phase !== 'incoming' ? 1 : 0)
+      }
+      app.engine.stop()
+    },
+  )
+  await fc.assert(property, { seed: 7, numRuns: 300 })
 })

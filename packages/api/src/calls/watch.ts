@@ -12,19 +12,16 @@ const CHECK_INTERVAL_MS = 5000
  */
 export function watchCalls(context: Context): () => Promise<void> {
   const { db, io, log, app, scheduler } = context
-  const alarms = new Map<string, NodeJS.Timeout>()
+  let alarm: NodeJS.Timeout | undefined
   let isClosing = false
 
-  const setAlarm = (callId: string, waitMs: number): void => {
-    if (isClosing || waitMs > CHECK_INTERVAL_MS * 2 || alarms.has(callId)) return
-    const ring = (): void => {
-      alarms.delete(callId)
-      endCall(context, callId, () => undefined).catch((error: unknown) =>
-        log.error({ err: error }, 'a call was not ended'),
-      )
-    }
-    // A timer may fire a millisecond before the clock agrees.
-    alarms.set(callId, setTimeout(ring, waitMs + 5))
+  /** Checks again at the next deadline, if that comes before the next regular check. */
+  const setAlarm = (deadlines: number[]): void => {
+    clearTimeout(alarm)
+    const waitMs = Math.min(...deadlines) - Date.now()
+    if (isClosing || waitMs > CHECK_INTERVAL_MS * 2) return
+    const logFailure = (error: unknown): void => log.error({ err: error }, 'a call was not ended')
+    alarm = setTimeout(() => check().catch(logFailure), Math.max(waitMs, 1))
   }
 
   const check = async (): Promise<void> => {
@@ -40,14 +37,16 @@ export function watchCalls(context: Context): () => Promise<void> {
         await endCall(context, call.id, (fresh) =>
           isAbandoned(fresh, now) ? 'dropped' : undefined,
         )
-      if (call.deadline && call.deadline > now) setAlarm(call.id, +call.deadline - Date.now())
     }
+    setAlarm(
+      calls.flatMap(({ deadline }) => (deadline && deadline > now ? deadline.getTime() : [])),
+    )
   }
 
   scheduler.every(CHECK_INTERVAL_MS, check)
   app.addHook('preClose', async () => {
     isClosing = true
-    for (const alarm of alarms.values()) clearTimeout(alarm)
+    clearTimeout(alarm)
   })
   return check
 }

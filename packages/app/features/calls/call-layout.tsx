@@ -22,6 +22,7 @@ type CallLayoutProps = WithHeading & {
   picture?: ReactNode
   children?: ReactNode
   buttons: ReactNode
+  isRinging?: boolean
 }
 
 /** The whole screen: a picture, a heading that takes the focus when it changes, and buttons. */
@@ -29,9 +30,10 @@ export function CallLayout({ heading, title, person, ...props }: CallLayoutProps
   const { t } = useTranslation()
   const { page } = useColors()
   const { top, bottom, left, right } = useSafeAreaInsets()
-  // With little room, the buttons come before the explanations: a ring does not wait for scrolling.
   const isShort = useIsShort()
   const isInCall = useCalls(({ call }) => call !== undefined)
+  // A ring does not wait for scrolling, so with little room its buttons come first.
+  const hasButtonsFirst = isShort && props.isRinging
   const buttons = <YStack gap='sm'>{props.buttons}</YStack>
 
   useEffect(() => {
@@ -65,10 +67,10 @@ export function CallLayout({ heading, title, person, ...props }: CallLayoutProps
               {t('profiles.person.managed')}
             </Text>
           )}
-          {isShort && buttons}
+          {hasButtonsFirst && buttons}
           {props.children}
         </YStack>
-        {!isShort && buttons}
+        {!hasButtonsFirst && buttons}
         <Button
           variant='quiet'
           label={t(isInCall ? 'calls.endAndComplain' : 'calls.complain')}

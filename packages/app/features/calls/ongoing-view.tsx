@@ -70,6 +70,7 @@ export function OngoingView({ heading, call }: WithHeading & { call: ActiveCall 
     <CallLayout
       heading={heading}
       person={person}
+      isRinging={isAsked}
       title={isAsked ? t(`calls.from.${kind}`, { name }) : name}
       picture={video && call.remoteStream ? <VideoStage call={call} /> : undefined}
       buttons={isAsked ? <AnswerButtons call={call} /> : <TalkButtons call={call} />}
