@@ -115,30 +115,6 @@ test('two people who ask each other at the same moment become buddies with one c
   expect(await itemsOf(asha, '/channels')).toHaveLength(others.length)
 })
 
-test('a decline raises no notification, and the whole account waits 30 days', async () => {
-  const [caregiver, ravi] = await Promise.all([chatter(server, CAREGIVER), server.join()])
-  const ward = await addWard(caregiver)
-  const request = await ask(caregiver, ravi)
-  const events: string[] = []
-  caregiver.socket.onAny((event) => events.push(event))
-  const declinedAt = Date.now()
-  setClock(declinedAt)
-  await ok(answer(ravi, request, 'declined'))
-  await caughtUp(caregiver)
-  expect(new Set(events)).toEqual(new Set(['changed', 'refused']))
-
-  expect((await ok(answer(caregiver, request, 'cancelled'))).state).toBe('declined')
-  expect(await send(caregiver, ravi)).toMatchObject(refusal(409, 'request_wait'))
-  expect(await send(caregiver, ravi, ward.id)).toMatchObject(refusal(409, 'request_wait'))
-
-  const waiter = await server.signIn(caregiver.email)
-  setClock(declinedAt + 30 * DAY_MS - 1)
-  await waiter.refresh()
-  expect(await send(waiter, ravi)).toMatchObject(refusal(409, 'request_wait'))
-  setClock(declinedAt + 30 * DAY_MS)
-  expect((await ask(waiter, ravi)).state).toBe('pending')
-})
-
 test('someone who declined can change their mind at once', async () => {
   const [asha, ravi] = await joinAll(server, {}, {})
   await ok(answer(ravi, await ask(asha, ravi), 'declined'))
@@ -275,4 +251,29 @@ describe('with many people to ask', () => {
       expect(await sender.get(`/connections?${query}`)).toMatchObject(refusal(400, 'invalid'))
     }
   })
+})
+
+// Last, so that no other test runs after the clock has jumped back by a month.
+test('a decline raises no notification, and the whole account waits 30 days', async () => {
+  const [caregiver, ravi] = await Promise.all([chatter(server, CAREGIVER), server.join()])
+  const ward = await addWard(caregiver)
+  const request = await ask(caregiver, ravi)
+  const events: string[] = []
+  caregiver.socket.onAny((event) => events.push(event))
+  const declinedAt = Date.now()
+  setClock(declinedAt)
+  await ok(answer(ravi, request, 'declined'))
+  await caughtUp(caregiver)
+  expect(new Set(events)).toEqual(new Set(['changed', 'refused']))
+
+  expect((await ok(answer(caregiver, request, 'cancelled'))).state).toBe('declined')
+  expect(await send(caregiver, ravi)).toMatchObject(refusal(409, 'request_wait'))
+  expect(await send(caregiver, ravi, ward.id)).toMatchObject(refusal(409, 'request_wait'))
+
+  const waiter = await server.signIn(caregiver.email)
+  setClock(declinedAt + 30 * DAY_MS - 1)
+  await waiter.refresh()
+  expect(await send(waiter, ravi)).toMatchObject(refusal(409, 'request_wait'))
+  setClock(declinedAt + 30 * DAY_MS)
+  expect((await ask(waiter, ravi)).state).toBe('pending')
 })
