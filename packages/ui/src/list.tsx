@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
 import { space } from './theme/metrics'
 
 export type ListProps<Item> = {
@@ -16,11 +16,19 @@ export type ListProps<Item> = {
   /** Pull to refresh. It is never the only way, because it needs a drag. */
   onRefresh?: () => void
   isRefreshing?: boolean
+  /** A new value means other rows altogether, and scrolls back to the top. */
+  scrollKey?: string
 }
 
 export function List<Item>({ renderItem, ...props }: ListProps<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null)
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [props.scrollKey])
+
   return (
     <FlashList
+      ref={list}
       role='list'
       aria-label={props.label}
       data={props.items}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { type NativeScrollEvent, ScrollView, View } from 'react-native'
 import type { ListProps } from './list'
 import { space } from './theme/metrics'
@@ -9,8 +9,14 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 
 /** Every loaded row is on the page: recycled rows would reach Tab and readers out of order. */
 export function List<Item>({ items, keyOf, renderItem, ...props }: ListProps<Item>): ReactNode {
+  const scroll = useRef<ScrollView>(null)
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false })
+  }, [props.scrollKey])
+
   return (
     <ScrollView
+      ref={scroll}
       scrollEventThrottle={100}
       onScroll={(event) => isNearEnd(event.nativeEvent) && props.onEndReached?.()}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: space.lg }}

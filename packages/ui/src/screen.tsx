@@ -27,7 +27,11 @@ export type ScreenProps = ScreenHeaderProps & {
   focusKey?: string | number
   /** Takes the focus on arrival in place of the heading, if it is there. */
   arrival?: FocusTarget
+  /** How much stays in view under a focused field, as for its suggestions. */
+  roomUnderInput?: number
 }
+
+const FIELD_MARGIN = space.xl * 2
 
 export function Screen({
   children,
@@ -39,6 +43,7 @@ export function Screen({
   isAboveTabBar = false,
   focusKey,
   arrival,
+  roomUnderInput = FIELD_MARGIN,
   ...headerProps
 }: ScreenProps): ReactNode {
   const colors = useColors()
@@ -83,7 +88,7 @@ export function Screen({
       {isPinned && top}
       <FormScroll
         key={focusKey}
-        bottomOffset={(isPinned ? footerHeight : 0) + space.xl * 2}
+        bottomOffset={isPinned ? footerHeight + roomUnderInput : FIELD_MARGIN}
         keyboardShouldPersistTaps='handled'
         contentContainerStyle={{ flexGrow: 1 }}
       >

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
-import type { NativeScrollEvent } from 'react-native'
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native'
 import type { ListProps } from './list'
 import { END_SLACK } from './theme/metrics'
 
@@ -17,47 +16,76 @@ export type TranscriptProps<Item> = Pick<
 }
 
 /**
- * A list that is read oldest to newest and grows at both ends. It is not inverted, since a screen
- * reader would then go backwards. It follows the end while the end is in view, and else stays put.
+ * A list that is read oldest to newest and grows at both ends. It follows the end while the end is
+ * in view, and else stays put. It is neither inverted nor recycled: both put the rows out of order
+ * for a screen reader.
  */
-export function Transcript<Item>({ renderItem, ref, ...props }: TranscriptProps<Item>): ReactNode {
-  const list = useRef<FlashListRef<Item>>(null)
+export function Transcript<Item>({
+  items,
+  keyOf,
+  renderItem,
+  ref,
+  ...props
+}: TranscriptProps<Item>): ReactNode {
+  const scroll = useRef<ScrollView>(null)
   const isAtEnd = useRef(props.startIndex === undefined)
-  const scrollToEnd = (): void => list.current?.scrollToEnd({ animated: false })
-  useImperativeHandle(ref, () => ({ scrollToEnd }))
+  const hasStarted = useRef(props.startIndex === undefined)
+  const sizes = useRef({ offset: 0, view: 0, content: 0 }).current
 
-  function setAtEnd(isVisible: boolean): void {
-    isAtEnd.current = isVisible
-    props.onEndVisible(isVisible)
+  function notePlace(): void {
+    if (!hasStarted.current || !sizes.view || !sizes.content) return
+    isAtEnd.current = sizes.content - sizes.offset - sizes.view < END_SLACK
+    props.onEndVisible(isAtEnd.current)
   }
 
-  function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    setAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < END_SLACK)
+  function scrollTo(offset: number): void {
+    sizes.offset = offset
+    scroll.current?.scrollTo({ y: offset, animated: false })
+    notePlace()
+  }
+
+  const scrollToEnd = (): void => scrollTo(Math.max(0, sizes.content - sizes.view))
+  useImperativeHandle(ref, () => ({ scrollToEnd }))
+
+  function resize(part: 'view' | 'content', height: number): void {
+    sizes[part] = height
+    if (isAtEnd.current && sizes.view && sizes.content) scrollToEnd()
+    else notePlace()
+  }
+
+  function startAt({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasStarted.current) return
+    hasStarted.current = true
+    scrollTo(nativeEvent.layout.y)
   }
 
   return (
-    <FlashList
-      ref={list}
+    <ScrollView
+      ref={scroll}
       role='list'
       aria-label={props.label}
-      data={props.items}
-      keyExtractor={props.keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      ListHeaderComponent={props.header}
-      ListFooterComponent={props.footer}
-      initialScrollIndex={props.startIndex}
-      maintainVisibleContentPosition={{
-        startRenderingFromBottom: props.startIndex === undefined,
-        autoscrollToBottomThreshold: 0.1,
-        animateAutoScrollToBottom: false,
+      // The first child is the header, which stays at the top while earlier rows arrive under it.
+      maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
+      onLayout={({ nativeEvent }) => resize('view', nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => resize('content', height)}
+      onScroll={({ nativeEvent }) => {
+        sizes.offset = nativeEvent.contentOffset.y
+        notePlace()
       }}
-      onScroll={(event) => onScroll(event.nativeEvent)}
-      // A list too short to scroll sends no scroll event.
-      onEndReached={() => setAtEnd(true)}
-      onEndReachedThreshold={0.05}
-      // The keyboard takes room from below.
-      onLayout={() => isAtEnd.current && scrollToEnd()}
       keyboardShouldPersistTaps='handled'
-    />
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end' }}
+    >
+      <View collapsable={false}>{props.header}</View>
+      {items.map((item, index) => (
+        <View
+          key={keyOf(item)}
+          collapsable={false}
+          onLayout={index === props.startIndex ? startAt : undefined}
+        >
+          {renderItem(item, index)}
+        </View>
+      ))}
+      {props.footer}
+    </ScrollView>
   )
 }
