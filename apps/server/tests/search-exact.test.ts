@@ -1,5 +1,11 @@
 import { suggest } from '@saathi/api/search/suggest'
-import { DISTANCES, FILTER_NAMES, withoutFilters } from '@saathi/core/search/filters'
+import {
+  DISTANCES,
+  type Distance,
+  FILTER_NAMES,
+  NO_FILTERS,
+  withoutFilters,
+} from '@saathi/core/search/filters'
 import { blocks } from '@saathi/db/schema/blocks'
 import { findable } from '@saathi/db/schema/findable'
 import { reports } from '@saathi/db/schema/reports'
@@ -7,6 +13,7 @@ import { rebuildFindable, syncFindable } from '@saathi/queries/findable'
 import { type Census, NO_CENSUS, takeCensus } from '@saathi/queries/search/census'
 import { createSearchEngine, type Hit, type SearchEngine } from '@saathi/queries/search/engine'
 import { EVERYONE, FIELDS } from '@saathi/queries/search/layout'
+import { sql } from 'drizzle-orm'
 import fc from 'fast-check'
 import { beforeAll, beforeEach, expect, test } from 'vitest'
 import { filters, HUBS, household, NOW } from './search/arbitraries'
@@ -138,6 +145,32 @@ test('an empty search suggests the nearest radius with someone, and drops no fil
     }),
     { seed: 13, numRuns: 25, unbiased: true },
   )
+})
+
+/** Index entries that a first page reads: a measure of work that no clock disturbs. */
+function entriesRead(who: Resident, distanceKm: Distance) {
+  const counter = sql`
+    select sum(pg_stat_get_xact_tuples_returned(indexrelid))::integer as entries
+    from pg_index where indrelid = 'findable'::regclass`
+  return server.db.transaction(async (tx) => {
+    const read = async () => (await tx.execute<{ entries: number }>(counter)).rows[0].entries
+    const before = await read()
+    const hits = await createSearchEngine(tx, () => census).find(
+      who,
+      { ...NO_FILTERS, distanceKm },
+      5,
+    )
+    expect(hits).toHaveLength(5)
+    return (await read()) - before
+  })
+}
+
+test('a page reads only what is near, and "anywhere" stops before the end of the country', async () => {
+  const inPune = { ...searchers[0], ...HUBS[0] }
+  const inDelhi = { ...inPune, latCell: 2865, lngCell: 7723, interests: ['music' as const] }
+  const inIndia = crowd.filter(({ country }) => country === 'IN').length
+  expect(await entriesRead(inPune, '5')).toBeLessThan(inIndia / 3)
+  expect(await entriesRead(inDelhi, 'any')).toBeLessThan(inIndia / 20)
 })
 
 test('syncing accounts one by one writes the rows that a rebuild does', async () => {

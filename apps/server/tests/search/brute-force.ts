@@ -6,9 +6,9 @@ import type { Resident } from './crowd'
 const anyOf = (wanted: string[], held: string[]) =>
   wanted.length === 0 || held.some((code) => wanted.includes(code))
 
-function matches(person: Resident, searcher: Resident, filters: Filters) {
+function matches(person: Resident, searcher: Resident, filters: Filters, today: string) {
   const role = person.id === person.userId ? person.role : 'member'
-  const age = Math.min(99, ageOn(person.birthDate, todayIn(person.country)))
+  const age = Math.min(99, ageOn(person.birthDate, today))
   const shown = person.hideDisabilities || role !== 'member' ? [] : person.disabilities
   const isSame = shown.some((code) => searcher.disabilities.includes(code))
   const seeks = person.lookingFor === 'both' ? ['friends', 'love', 'both'] : [person.lookingFor]
@@ -30,24 +30,21 @@ export function bruteForce(
   searcher: Resident,
   filters: Filters,
 ) {
+  const today = todayIn(searcher.country)
   const hidden = new Set([searcher.userId, ...hiddenUserIds])
   return crowd
     .filter((person) => person.country === searcher.country && !hidden.has(person.userId))
     .filter((person) => person.status === 'active' && !person.paused)
-    .filter((person) => matches(person, searcher, filters))
-    .map(({ id, activeOn, interests, ...cell }) => {
-      const km = distanceKm(searcher, cell)
+    .filter((person) => matches(person, searcher, filters, today))
+    .map(({ id, activeOn, interests, latCell, lngCell }) => {
+      const km = distanceKm(searcher, { latCell, lngCell })
       const band = [5, 25, 100].filter((limit) => km >= limit).length
       const shared = interests.filter((code) => searcher.interests.includes(code)).length
-      return { id, activeOn, km, band, shared }
+      return { id, day: Date.parse(activeOn), km, band, shared }
     })
     .filter(({ km }) => filters.distanceKm === 'any' || km < Number(filters.distanceKm))
     .sort(
-      (a, b) =>
-        a.band - b.band ||
-        b.shared - a.shared ||
-        Date.parse(b.activeOn) - Date.parse(a.activeOn) ||
-        (a.id < b.id ? -1 : 1),
+      (a, b) => a.band - b.band || b.shared - a.shared || b.day - a.day || (a.id < b.id ? -1 : 1),
     )
     .map(({ id }) => id)
 }
