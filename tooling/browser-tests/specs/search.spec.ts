@@ -137,6 +137,11 @@ test('pages load by button and by scrolling, and Back returns to the same card',
   await expect(cards(page).nth(7)).toBeInViewport()
 
   // A screen reader can press the button without the list scrolling to it.
+  await page.route(SEARCH, (route) => route.fulfill({ status: 503 }))
+  await button(page, 'Show more').dispatchEvent('click')
+  await expect(page.getByRole('alert').filter({ hasText: 'try again' })).toBeVisible()
+  await expect(cards(page)).toHaveCount(20)
+  await page.unroute(SEARCH)
   await button(page, 'Show more').dispatchEvent('click')
   await expect(cards(page).nth(20)).toBeFocused()
 
@@ -144,6 +149,12 @@ test('pages load by button and by scrolling, and Back returns to the same card',
   await expect(cards(page)).toHaveCount(43)
   await expect(announcements(page)).toContainText('43 people found')
   await expect(button(page, 'Show more')).toBeHidden()
+
+  // Another search starts at its top, also when it comes from the cache.
+  await button(page, 'Search within 100 km').click()
+  await cards(page).nth(12).scrollIntoViewIfNeeded()
+  await chooseFilter(page, 'Within 25 km')
+  await expect(cards(page).first()).toBeInViewport()
 })
 
 test('saved results and opened profiles outlast a failing server and a lost network', async ({

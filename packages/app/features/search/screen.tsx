@@ -99,6 +99,7 @@ export function SearchScreen(): ReactNode {
         empty={isEmpty ? empty : null}
         footer={isEmpty ? null : footer}
         onEndReached={paging.onEndReached}
+        scrollKey={results.key}
       />
       {isFiltering && (
         <FilterSheet
