@@ -14,12 +14,20 @@ import { OptionsButton } from './options-button'
 import { Preview } from './preview'
 import { QUESTIONS } from './questions'
 import { StepBar } from './step-bar'
-import { OPTIONAL_STEPS } from './steps'
+import { OPTIONAL_STEPS, type Step } from './steps'
 import { useDraftWards } from './use-draft-wards'
 import { type Onboarding, useOnboarding } from './use-onboarding'
 import { WardList } from './ward-list'
 
 const BODIES = { ...QUESTIONS, wards: WardList, preview: Preview, rules: CommunityRules }
+
+/** Keeps what typing brings up, the first matches or the date read back, above a phone's keyboard. */
+const ROOM_UNDER_INPUT: Partial<Record<Step, number>> = {
+  place: 120,
+  'birth-date': 90,
+  interests: 120,
+  disabilities: 120,
+}
 
 function Footer({ step, draft, uploaded, failure, ...onboarding }: Onboarding): ReactNode {
   const { t } = useTranslation()
@@ -73,6 +81,7 @@ export function OnboardingScreen(): ReactNode {
       {...frame}
       title={t(`onboarding.title.${step}`)}
       focusKey={step}
+      roomUnderInput={ROOM_UNDER_INPUT[step]}
       onBack={onboarding.back}
       footer={<Footer {...onboarding} />}
     >
