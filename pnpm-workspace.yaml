@@ -5,6 +5,7 @@ packages:
 
 catalog:
   "@axe-core/playwright": ^4.14.1
+  "@babel/plugin-transform-dynamic-import": ^7.29.0
   "@config-plugins/react-native-webrtc": 15.0.2
   "@electric-sql/pglite": 0.6.4
   "@expo-google-fonts/inter": ^0.4.3

@@ -37,7 +37,7 @@ async function writeServiceWorker(): Promise<void> {
 }
 
 async function buildWeb(): Promise<void> {
-  runExpo(['export', '--platform', 'web', '--output-dir', DIST])
+  console.log(await runExpo(['export', '--platform', 'web', '--output-dir', DIST]))
   await deferSharedScript()
   await writeServiceWorker()
 }

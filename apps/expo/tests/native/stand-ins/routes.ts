@@ -1,0 +1,75 @@
+import { ERRORS, type ErrorCode } from '@saathi/core/api/errors'
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios'
+import * as samples from './samples'
+
+type Answers = Record<string, (request: InternalAxiosRequestConfig) => unknown>
+
+const { buddy, channel, createdAt, group, me, stranger, ward } = samples
+const list = (...items: unknown[]) => ({ items, nextCursor: null })
+
+const FIXED: Answers = {
+  'GET /server': () => ({ codeDelivery: 'mail', contactEmail: 'help@example.org' }),
+  'POST /auth/start': () => '',
+  'POST /auth/verify': () => ({ ...server.tokens, accountId: me.id, user: server.user }),
+  'POST /auth/refresh': () => server.tokens,
+  'POST /auth/sign-out': () => '',
+  'GET /users/me': () => server.user ?? refusal('onboarding_required'),
+  'PATCH /users/me': () => server.user,
+  'GET /users/search': () => ({ ...list(buddy, stranger), suggestion: null }),
+  [`GET /users/${stranger.id}`]: () => stranger,
+  'GET /places': () => list(me.place),
+  'GET /wards': () => list(ward),
+  'GET /connections': ({ params }) =>
+    list(samples.connectionWith(params.state === 'accepted' ? buddy : stranger, params.state)),
+  'GET /channels': () => list(channel),
+  [`GET /channels/${channel.id}`]: () => channel,
+  [`GET /channels/${channel.id}/messages`]: () => ({ ...list(samples.message), senders: [buddy] }),
+  'GET /calls/media': () => ({ media: 'direct' }),
+  'GET /blocks': () =>
+    list({ blockedId: samples.idOf(5), person: samples.sample(5, 'Dev'), createdAt }),
+  'GET /groups': () => list(group),
+  'GET /groups/invitations': () => list({ ...group, groupId: samples.idOf(31), inviter: buddy }),
+  [`GET /groups/${group.id}`]: () => group,
+  [`GET /groups/${group.id}/invitees`]: () => list({ ...stranger, invited: false }),
+  'GET /moderation/reports': () => list(samples.report),
+  'GET /warnings': () => list(),
+  'GET /passkeys': () => list({ id: samples.idOf(50), createdAt, lastUsedAt: createdAt }),
+  'GET /resources': () => list(samples.resource),
+}
+
+function freshServer() {
+  return {
+    user: me as typeof me | null,
+    tokens: { accessToken: 'access', refreshToken: 'refresh' },
+    /** Answers that one test puts in place of the fixed ones. */
+    answers: {} as Answers,
+    calls: [] as string[],
+    unknownCalls: [] as string[],
+  }
+}
+
+export const server = freshServer()
+
+export function resetServer(): void {
+  Object.assign(server, freshServer())
+}
+
+export function refusal(code: ErrorCode): never {
+  const [status, message] = ERRORS[code]
+  const response = { status, headers: {}, data: { error: { code, message } } } as AxiosResponse
+  throw new AxiosError(message, undefined, undefined, undefined, response)
+}
+
+/** An axios adapter that answers the app's routes from memory. */
+export async function answerFromMemory(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  const call = `${config.method?.toUpperCase()} ${config.url}`
+  const answer = server.answers[call] ?? FIXED[call]
+  server.calls.push(call)
+  if (!answer) server.unknownCalls.push(call)
+  const isPublic = /^\/(auth|server)/.test(config.url ?? '')
+  if (!isPublic && config.headers.Authorization !== `Bearer ${server.tokens.accessToken}`) {
+    refusal('unauthorized')
+  }
+  const data = answer ? await answer(config) : refusal('not_found')
+  return { status: 200, statusText: '', headers: {}, config, data }
+}
