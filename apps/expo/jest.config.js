@@ -41,4 +41,6 @@ module.exports = {
   maxWorkers: 2,
   testTimeout: 180_000,
   watchman: false,
+  // The app's own timers outlive a test file, as they would outlive a screen.
+  forceExit: true,
 }

@@ -63,7 +63,10 @@ export function onSignOut(wipe: (reason: SignOutReason) => void): () => void {
 async function enter(signIn: SignIn, knownUser?: User | null): Promise<void> {
   await openAccountStorage(signIn.accountId)
   if (knownUser !== undefined) await accountStorage.setItem(ME_KEY, JSON.stringify(knownUser))
-  const me: User | null = JSON.parse((await accountStorage.getItem(ME_KEY)) ?? 'null')
+  const savedMe = await accountStorage.getItem(ME_KEY)
+  // iOS keeps the keychain when an app is removed, and a new install must start signed out.
+  if (savedMe === null) return closeAccountStorage()
+  const me: User | null = JSON.parse(savedMe)
   current = signIn
   useSession.setState({ accountId: signIn.accountId, me, signOutReason: null })
 }

@@ -48,6 +48,15 @@ describe('signing in', () => {
     ).not.toContain('secret-')
   })
 
+  test('a new install starts signed out, whatever the keychain kept', async () => {
+    await SecureStore.setItemAsync(
+      'sign-in',
+      JSON.stringify({ accountId: me.id, ...server.tokens }),
+    )
+    await launch({ isSignedIn: false })
+    expect(await heading('Saathi')).toBeOnTheScreen()
+  })
+
   test('a passkey prompt that is closed leaves the way to a code', async () => {
     server.answers['POST /auth/passkey/options'] = () => ({ challenge: 'abc' })
     Passkeys.get.mockResolvedValueOnce(null)
