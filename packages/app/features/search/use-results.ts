@@ -7,6 +7,7 @@ import {
   useInfiniteQuery,
 } from '@tanstack/react-query'
 import { useMemo } from 'react'
+import { useMe } from '../../stores/session'
 import { callApi } from '../../utils/api'
 import { useHiddenUserIds } from '../blocks/use-hidden-user-ids'
 import type { Searcher } from './use-searcher'
@@ -21,9 +22,11 @@ export type Results = {
 /** Each search has a cache entry of its own, so a slow answer can never replace a newer one. */
 export function useResults({ filters, wardId }: Searcher): Results {
   const asked = { ...toSearchQuery(filters), actingForWardId: wardId }
+  // Saved results from before a move would show people and distances of the old place.
+  const { placeId } = useMe()
   const hiddenUserIds = useHiddenUserIds()
   const query = useInfiniteQuery({
-    queryKey: ['search', asked],
+    queryKey: ['search', placeId, asked],
     initialPageParam: '',
     queryFn: ({ pageParam, signal }) =>
       callApi(searchRoute, { query: { ...asked, cursor: pageParam || undefined }, signal }),
