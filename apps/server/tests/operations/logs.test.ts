@@ -1,8 +1,9 @@
 import pg from 'pg'
 import { expect, it, onTestFinished } from 'vitest'
-import { createClient } from '../support/client'
+import { createClient, ok } from '../support/client'
 import { befriend, join, newEmail } from '../support/people'
 import { spawnServer } from '../support/process'
+import { paintPhoto } from '../support/safety'
 
 it('logs no address, token, position or message, also when things fail', async () => {
   const server = await spawnServer({ LOG_LEVEL: 'debug' })
@@ -49,6 +50,15 @@ it('logs no address, token, position or message, also when things fail', async (
     'epilepsy',
   ]
   expect(secrets.filter((secret) => server.output().includes(secret))).toEqual([])
+})
+
+it('logs no warning when all goes well', async () => {
+  const server = await spawnServer({ LOG_LEVEL: 'warn', WEB_DIR: import.meta.dirname })
+  onTestFinished(server.close)
+  const person = await join(server)
+  await ok(person.get(await paintPhoto(person, 'red')))
+  await server.stop()
+  expect(server.output()).not.toContain('"level"')
 })
 
 it('prints codes in the terminal when no mail is set up, and says so', async () => {

@@ -3,10 +3,15 @@ import type { FastifyInstance, FastifySchemaCompiler } from 'fastify'
 import type { z } from 'zod'
 import { Refusal } from '../refusal'
 
+/** A parameter that is sent blank, as in `?state=&before=`, is one that was left out. */
+function withoutBlankValues(query: unknown): object {
+  return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''))
+}
+
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart = 'body' }) =>
   (input: unknown) => {
-    const result = schema.safeParse(input)
+    const result = schema.safeParse(httpPart === 'querystring' ? withoutBlankValues(input) : input)
     if (result.success) return { value: result.data }
     // A path with a malformed id names nothing.
     if (httpPart === 'params') return { error: new Refusal('not_found') }

@@ -65,7 +65,7 @@ export function createServe(app: FastifyInstance, services: Services, routes: Ro
         reply.status(status)
         const call = { params, query, body, caller, viewer: caller?.viewer, request, reply }
         const answer = await handler(call as unknown as Parameters<typeof handler>[0])
-        return response || answer === reply ? answer : reply.send()
+        return response || reply.sent ? answer : reply.send()
       },
     })
   }

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 /** Lower-cased, because ids are compared as strings as well as in the database. */
-export const idSchema = z.uuid().toLowerCase()
+export const idSchema = z.guid().toLowerCase()
 export const idParamsSchema = z.object({ id: idSchema })
 export const instantSchema = z.iso.datetime()
 

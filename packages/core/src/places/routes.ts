@@ -11,6 +11,6 @@ export const findPlacesRoute = defineRoute({
   path: '/places',
   summary: "A country's towns that match what was typed, best match first",
   access: 'public',
-  query: z.object({ country: countrySchema, q: z.string().max(MAX_PLACE_QUERY) }),
+  query: z.object({ country: countrySchema, q: z.string().max(MAX_PLACE_QUERY).default('') }),
   response: listOf(foundPlaceSchema),
 })

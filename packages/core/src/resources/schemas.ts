@@ -23,13 +23,7 @@ export const resourceSchema = z.object({
 })
 export type Resource = z.infer<typeof resourceSchema>
 
-/** A filter that is sent empty, as in `?country=&category=`, does not narrow. */
-function filter<Value extends z.ZodType>(value: Value): z.ZodType<z.output<Value> | undefined> {
-  return z.preprocess((given) => (given === '' ? undefined : given), value.optional())
-}
-
-export const resourceFiltersSchema = z.object({
-  country: filter(resourceSchema.shape.country).optional(),
-  category: filter(resourceSchema.shape.category).optional(),
-})
+export const resourceFiltersSchema = resourceSchema
+  .pick({ country: true, category: true })
+  .partial()
 export type ResourceFilters = z.infer<typeof resourceFiltersSchema>
