@@ -1,8 +1,11 @@
+import { updateAccount } from '@saathi/queries/accounts'
+import { deleteSessionsOf } from '@saathi/queries/sessions'
 import { sql } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 import { ok } from './support/client'
 import { connectDevice } from './support/device'
 import { newEmail } from './support/people'
+import { caughtUp } from './support/safety'
 import { setClock, useServer } from './support/server'
 
 const server = useServer()
@@ -193,4 +196,17 @@ it('erases an account that has not finished onboarding after 7 days', async () =
   expect(await statuses()).toEqual([200, 200])
   later(25 * 60 * MINUTE)
   expect(await statuses()).toEqual([401, 200])
+})
+
+it('closes a socket that missed the end of its sign-in or the suspension of its account', async () => {
+  const people = [await server.join(), await server.join(), await server.join()]
+  const [signedOut, suspended, other] = await Promise.all(people.map((each) => each.connect()))
+  // As when it was still shaking hands, or the word from another server was lost.
+  await deleteSessionsOf(server.db, people[0].id)
+  await updateAccount(server.db, people[1].id, { suspendedAt: new Date() })
+
+  await server.context.scheduler.runAll()
+  await caughtUp(other)
+  expect(await signedOut.next('disconnect')).toBe('io server disconnect')
+  expect(await suspended.next('disconnect')).toBe('io server disconnect')
 })

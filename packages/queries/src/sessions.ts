@@ -2,8 +2,9 @@ import { accounts } from '@saathi/db/schema/accounts'
 import { grants, sessions } from '@saathi/db/schema/sessions'
 import { users } from '@saathi/db/schema/users'
 import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm'
+import { isActive } from './access'
 import type { AccountRow } from './accounts'
-import { type Db, oncePerHandle, only } from './db'
+import { type Db, isAnyOf, oncePerHandle, only } from './db'
 import type { UserRow } from './users'
 
 export type GrantRow = typeof grants.$inferSelect
@@ -67,6 +68,15 @@ export async function supersedeOtherGrants(
         sql`${grants.predecessorHash} is distinct from ${refreshHash}`,
       ),
     )
+}
+
+/** Those of these sessions that still exist, and whose account is active. */
+export async function keepLiveSessions(db: Db, ids: string[]): Promise<Set<string>> {
+  const live = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(isAnyOf(sessions.id, ids), isActive(sessions.accountId)))
+  return new Set(live.map(({ id }) => id))
 }
 
 export async function deleteSession(db: Db, id: string): Promise<void> {

@@ -16,6 +16,7 @@ import type { Context } from '../context'
 import { Refusal } from '../refusal'
 import { redeemCode, sendCode } from './codes'
 import { refresh, signIn, signOut } from './sessions'
+import { watchForStraySockets } from './stray-sockets'
 
 const UNFINISHED_ACCOUNT_DAYS = 7
 const IDLE_SESSION_DAYS = 180
@@ -45,6 +46,7 @@ export function registerAuth(context: Context): void {
   serve(signOutRoute, ({ body }) => signOut(context, body.refreshToken))
 
   events.on('account:closed', ({ userId }) => hub.disconnectUser(userId))
+  watchForStraySockets(context)
 
   scheduler.sweep(async () => {
     const now = new Date()
