@@ -1,5 +1,6 @@
 import { type App, createApp } from '@saathi/api/app'
 import { createSmtpMailer, createTerminalMailer } from '@saathi/api/auth/mailer'
+import { SWEEP_INTERVAL_MS } from '@saathi/api/scheduler'
 import { TOPICS } from '@saathi/core/realtime/events'
 import { openDatabase } from '@saathi/db/open'
 import { OperatorError } from '@saathi/db/types'
@@ -19,8 +20,8 @@ export async function startServer(settings: ServerSettings, log: Logger): Promis
 
   peers?.onRejoin(() => app.context.io.local.emit('changed', { topics: [...TOPICS] }))
 
-  // The embedded database has no autovacuum.
-  if (!databaseUrl) app.context.scheduler.sweep(() => vacuum(db))
+  // The embedded database has no autovacuum. As a sweep, this would hold up the first calls.
+  if (!databaseUrl) app.context.scheduler.every(SWEEP_INTERVAL_MS, () => vacuum(db))
 
   const close = async (): Promise<void> => {
     await app.http.close()

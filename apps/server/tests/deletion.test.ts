@@ -1,12 +1,14 @@
 import { eraseExpiredAccounts } from '@saathi/api/deletion/erase'
+import { findAccountByEmail } from '@saathi/queries/accounts'
 import { insertPasskey } from '@saathi/queries/passkeys'
 import { sql } from 'drizzle-orm'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished } from 'vitest'
 import { ok } from './support/client'
-import { befriend } from './support/people'
+import { createTestDatabase } from './support/database'
+import { befriend, MODERATOR_EMAIL } from './support/people'
 import { putPhoto, taggedJpeg } from './support/pictures'
 import { addWard, ask, block, formGroup, itemsOf, report } from './support/safety'
-import { setClock, useServer } from './support/server'
+import { setClock, startTestServer, useServer } from './support/server'
 
 const server = useServer()
 const DAY = 24 * 3_600_000
@@ -165,6 +167,48 @@ it('erasure leaves none of the details in any table, also when two sweeps run at
     ownerId: buddy.id,
     members: [{ id: buddy.id }],
   })
+})
+
+it('a block outlives its erased maker, so that what it hid stays hidden', async () => {
+  const [person, blocked] = [await server.join(), await server.join()]
+  await befriend(person, blocked)
+  const { channelId } = await formGroup(person, blocked)
+  await block(person, blocked)
+  await (await person.connect()).say(channelId, 'Not for them')
+  await ok(person.delete('/users/me'))
+
+  setClock(Date.now() + 30 * DAY)
+  await sweep()
+  await blocked.refresh()
+  expect(await itemsOf(blocked, `/channels/${channelId}/messages`)).toEqual([])
+})
+
+it('a removed ward leaves no name in a block, and no made-up profile in a later report', async () => {
+  const caregiver = await server.join({ role: 'caregiver' })
+  const [other, moderator] = [await server.join(), await server.join({ email: MODERATOR_EMAIL })]
+  const ward = await addWard(caregiver, 'Ozymandias')
+  await ask(other, ward)
+  await block(caregiver, other)
+  await ok(caregiver.delete(`/wards/${ward.id}`))
+  expect((await dumpDatabase()).filter((line) => line.includes('Ozymandias'))).toEqual([])
+
+  const { id } = await report(other, ward)
+  const filed = (await itemsOf(moderator, '/moderation/reports')).find((each) => each.id === id)
+  expect(filed.evidence.profile).toBeNull()
+})
+
+it('a server that was down when the 30 days ended erases as soon as it starts', async () => {
+  const database = await createTestDatabase()
+  onTestFinished(database.remove)
+  const before = await startTestServer(database.env)
+  const person = await before.join()
+  await ok(person.delete('/users/me'))
+  await before.close()
+
+  setClock(Date.now() + 30 * DAY)
+  const after = await startTestServer(database.env)
+  onTestFinished(after.close)
+  await expect.poll(() => findAccountByEmail(after.db, person.email)).toBeUndefined()
 })
 
 it('the download holds what the person gave and did, and of others only names', async () => {

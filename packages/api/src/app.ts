@@ -30,6 +30,7 @@ export async function createApp({ adapter, ...given }: AppOptions): Promise<App>
   const context = { ...services, app, io, on, scheduler, serve: createServe(app, services, routes) }
   for (const register of FEATURES) register(context)
 
+  app.addHook('onListen', async () => scheduler.start())
   app.addHook('preClose', async () => {
     await scheduler.stop()
     await drain()

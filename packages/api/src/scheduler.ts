@@ -1,6 +1,6 @@
 import type { Logger } from 'pino'
 
-const SWEEP_INTERVAL_MS = 15 * 60_000
+export const SWEEP_INTERVAL_MS = 15 * 60_000
 
 type Job = () => Promise<unknown>
 
@@ -9,6 +9,8 @@ export type Scheduler = {
   every: (intervalMs: number, job: Job) => void
   /** `every` for housekeeping that can be a quarter of an hour late. */
   sweep: (job: Job) => void
+  /** Starts the sweeps once, for a server that is never up for a whole interval. */
+  start: () => void
   /** Runs every job now. */
   runAll: () => Promise<void>
   stop: () => Promise<void>
@@ -16,6 +18,7 @@ export type Scheduler = {
 
 export function createScheduler(log: Logger): Scheduler {
   const jobs: Job[] = []
+  const sweeps: Job[] = []
   const timers: NodeJS.Timeout[] = []
   const running = new Map<Job, Promise<unknown>>()
 
@@ -34,7 +37,11 @@ export function createScheduler(log: Logger): Scheduler {
 
   return {
     every,
-    sweep: (job) => every(SWEEP_INTERVAL_MS, job),
+    sweep: (job) => {
+      sweeps.push(job)
+      every(SWEEP_INTERVAL_MS, job)
+    },
+    start: () => sweeps.forEach(run),
     runAll: async () => {
       for (const job of jobs) {
         await running.get(job)

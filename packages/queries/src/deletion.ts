@@ -1,5 +1,4 @@
 import { accounts } from '@saathi/db/schema/accounts'
-import { blocks } from '@saathi/db/schema/blocks'
 import { messages } from '@saathi/db/schema/messages'
 import { signInCodes } from '@saathi/db/schema/sessions'
 import { and, eq, isNotNull, lte } from 'drizzle-orm'
@@ -26,16 +25,18 @@ export function listErasable(db: Db, deletedBy: Date, id?: string): Promise<Eras
     .where(id ? and(isDue, eq(accounts.id, id)) : isDue)
 }
 
-/** Leaves rows that say nothing of the person, for other people's chats to point at. */
+/**
+ * Leaves rows that say nothing of the person, for other people's chats to point at. Their blocks
+ * stay, or the people they blocked could read what they wrote in groups afterwards.
+ */
 export async function eraseAccount(tx: Db, { id, email }: Erasable): Promise<void> {
   const profileIds = [id, ...(await listEveryWard(tx, id)).map((ward) => ward.id)]
   for (const profileId of profileIds) await endConnectionsOfProfile(tx, id, profileId)
   await leaveAllGroups(tx, id)
   await eraseCalls(tx, id)
   await eraseReportDetails(tx, id)
-  await tx.delete(blocks).where(eq(blocks.blockerId, id))
   await removePhoto(tx, id)
-  await eraseProfiles(tx, profileIds)
+  await eraseProfiles(tx, id, profileIds)
   await updateUser(tx, id, {
     role: 'member',
     placeId: '',

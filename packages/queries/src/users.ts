@@ -1,6 +1,7 @@
+import { blocks } from '@saathi/db/schema/blocks'
 import { profiles } from '@saathi/db/schema/profiles'
 import { users } from '@saathi/db/schema/users'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import { maySee } from './access'
 import { lockAccounts } from './accounts'
 import { type Db, isAnyOf, only } from './db'
@@ -64,7 +65,11 @@ export async function updateProfile(
 }
 
 /** Empties profiles of everything personal. Their rows stay, because chats point at them. */
-export async function eraseProfiles(tx: Db, ids: string[]): Promise<void> {
+export async function eraseProfiles(tx: Db, userId: string, ids: string[]): Promise<void> {
+  await tx
+    .update(blocks)
+    .set({ blockerNames: sql`${blocks.blockerNames} - ${sql.param(ids)}::text[]` })
+    .where(eq(blocks.blockerId, userId))
   await tx
     .update(profiles)
     .set({

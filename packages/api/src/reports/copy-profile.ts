@@ -7,8 +7,9 @@ import { findCardPhoto } from '@saathi/queries/reports'
 import { isWard } from '../people/present'
 
 /** Only what other members could see: no birth date, no position, no private disabilities. */
-export async function copyProfile(db: Db, person: PersonRow): Promise<ProfileCopy> {
+export async function copyProfile(db: Db, person: PersonRow): Promise<ProfileCopy | null> {
   const { profile, user } = person
+  if (profile.removedAt) return null
   const photo = await findCardPhoto(db, profile.id)
   return {
     displayName: profile.displayName,

@@ -76,7 +76,7 @@ export function registerWards(context: Context): void {
   serve(removeWardRoute, async ({ params, viewer }) => {
     const ended = await changeSelf(db, viewer, async (tx, { user }) => {
       const { id } = await requireOwnWard(tx, user, params.id)
-      await eraseProfiles(tx, [id])
+      await eraseProfiles(tx, user.id, [id])
       return endConnectionsOfProfile(tx, user.id, id)
     })
     await announceChanges(context, ended)
