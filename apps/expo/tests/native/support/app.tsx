@@ -21,7 +21,7 @@ queryClient.setDefaultOptions({
   mutations: { ...defaults.mutations, gcTime: Infinity },
 })
 // The first use of a screen compiles it.
-configure({ asyncUtilTimeout: Number(process.env.W ?? 60_000) })
+configure({ asyncUtilTimeout: 60_000 })
 
 beforeEach(() => {
   AppState.currentState = 'active'

@@ -9,7 +9,9 @@ function shownControls() {
 
 /** The controls of the open sheet or drawer. Jest does not run the animation that reveals it. */
 export function controlsInDialog() {
-  const dialogs = screen.container.queryAll(({ props }) => props.role === 'dialog')
+  const dialogs = screen.container.queryAll(
+    ({ type, props }) => type === 'Modal' || props.role === 'dialog',
+  )
   return dialogs.at(-1)?.queryAll(isControl) ?? []
 }
 
