@@ -1,0 +1,89 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { speak } from 'expo-speech'
+import { AccessibilityInfo, Platform } from 'react-native'
+import { server } from './stand-ins/routes'
+import { buddy, channel, idOf, message } from './stand-ins/samples'
+import { socket } from './stand-ins/socket'
+import { goTo, launch } from './support/app'
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }))
+
+const HINDI = 'मुझे हिंदी फ़िल्में पसंद हैं'
+const numbered = (text, index) => ({
+  ...message,
+  text,
+  seq: index + 1,
+  id: idOf(200 + index),
+  clientId: idOf(300 + index),
+})
+
+async function openChat(texts, readSeq) {
+  const items = texts.map(numbered)
+  const listed = {
+    ...channel,
+    readSeq,
+    unreadCount: items.length - readSeq,
+    lastMessage: items.at(-1),
+  }
+  server.answers['GET /channels'] = () => ({ items: [listed], nextCursor: null })
+  server.answers[`GET /channels/${channel.id}/messages`] = () => ({
+    items,
+    senders: [buddy],
+    nextCursor: null,
+  })
+  await launch()
+  await goTo('Conversation', { channelId: channel.id })
+}
+
+const focusedLabels = () =>
+  AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(
+    ([{ props }]) => props.accessibilityLabel ?? props['aria-label'],
+  )
+
+test('messages are one stop each, oldest first, and the cursor starts at the first unread', async () => {
+  await openChat(['one', 'two', 'three'], 1)
+  const stops = screen
+    .getAllByRole('button')
+    .map(({ props }) => props.accessibilityLabel.split(',')[0])
+  const first = stops.indexOf('Ravi: one')
+  expect(stops.slice(first, first + 3)).toEqual(['Ravi: one', 'Ravi: two', 'Ravi: three'])
+  expect(screen.container.queryAll(({ props }) => props.inverted)).toEqual([])
+  await waitFor(() => expect(focusedLabels().at(-1)).toMatch(/^Ravi: two/))
+
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear()
+  await act(() => socket.replay('message:new', numbered('hello', 3)))
+  await screen.findByRole('button', { name: /^Ravi: hello/ })
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+    ['Ravi: hello', { queue: true }],
+  ])
+  expect(focusedLabels().at(-1)).toMatch(/^Ravi: two/)
+})
+
+test('a Hindi message has its own font, room for vowel marks, and a Hindi voice', async () => {
+  await openChat([HINDI], 1)
+  const bubble = screen.getByRole('button', { name: new RegExp(HINDI) })
+  expect(bubble).toHaveProp('accessibilityLanguage', 'hi')
+  const text = screen.getAllByText(HINDI, { includeHiddenElements: true }).at(-1)
+  expect(text).toHaveStyle({
+    fontFamily: 'NotoSansDevanagari_400Regular',
+    fontSize: 17,
+    lineHeight: 27,
+  })
+  expect(text).toHaveProp('textBreakStrategy', 'simple')
+
+  await fireEvent.press(bubble)
+  await fireEvent.press(screen.getByRole('button', { name: 'Read aloud' }))
+  expect(speak).toHaveBeenCalledWith(HINDI, expect.objectContaining({ language: 'hi-IN' }))
+
+  const [sheet] = screen.container.queryAll(({ props }) => props.onRequestClose)
+  await fireEvent(sheet, 'requestClose')
+  expect(screen.queryByRole('button', { name: 'View profile' })).toBeNull()
+})
+
+test('in Hindi, an iPhone says in Hindi whether an option is chosen', async () => {
+  await launch({ language: 'hi' })
+  await goTo('Settings')
+  const option = screen.getByLabelText('हिंदी')
+  if (Platform.OS === 'ios') expect(option).toHaveAccessibilityValue({ text: 'चुना गया' })
+  else expect(option).toBeChecked()
+})
