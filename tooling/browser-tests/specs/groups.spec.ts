@@ -81,7 +81,7 @@ test('an owner reports and removes a member, and declines an invitation offline'
   await screenshot(page, 'groups')
   await goOffline(page)
   await press(page, 'Decline the invitation to Test Group')
-  await expect(page.getByRole('main')).toContainText('It will be sent when there is a connection.')
+  await expect(page.getByRole('main')).toContainText('We will send it when we can connect.')
   await goOnline(page)
   await expect(page.getByRole('list', { name: 'Invitations' })).toBeHidden()
 

@@ -59,7 +59,7 @@ test('a warning shows at once and stays until it is acknowledged', async ({ serv
   await queue.getByRole('dialog').getByRole('button', { name: 'Warn' }).click()
 
   const notice = page.getByRole('dialog', { name: 'A warning from the moderators' })
-  await expect(notice).toContainText('Do not insult, threaten or pester anyone.')
+  await expect(notice).toContainText('Do not insult, threaten or bully anyone.')
   await page.keyboard.press('Escape')
   await expect(notice).toBeVisible()
   await page.reload()

@@ -15,7 +15,7 @@ test('answers survive Back, a restart and a change of language, and signing out 
   const page = await openApp({ as: await server.signIn() })
   const guide = guideThrough(page)
   await guide.button('Next').click()
-  await expect(alert(page)).toHaveText('Choose one to go on.')
+  await expect(alert(page)).toHaveText('Choose one to continue.')
   await expect(guide.radio('Member')).toBeFocused()
   await page.reload()
   await guide.basics()
@@ -186,7 +186,7 @@ test('a half-typed ward is kept, and wards arrive even if the app closes while j
   await guide.box('Their name').fill('Ravi')
   await guide.button('Back').click()
   await guide.button('Next').click()
-  await expect(alert(page)).toContainText('not finished')
+  await expect(alert(page)).toContainText('Some details are missing')
 
   await page.reload()
   await guide.button('Edit Ravi').click()

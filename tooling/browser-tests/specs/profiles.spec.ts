@@ -274,7 +274,7 @@ test('a photo is resized, described, converted from HEIC, kept when one fails, a
 test('an edit made offline shows at once and is sent later', async ({ server, openApp }) => {
   const me = await server.join()
   const page = await openApp({ as: me, path: '/me' })
-  await open(page, 'Edit what you wrote about you')
+  await open(page, 'Edit what you wrote about yourself')
   await page.getByRole('textbox', { name: 'About me' }).fill('Written on a train')
   await goOffline(page)
   await save(page)

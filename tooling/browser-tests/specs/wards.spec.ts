@@ -17,8 +17,8 @@ test('a caregiver adds, edits, searches for and removes a ward', async ({ server
   await press(page, 'Save')
   await expect(page.getByRole('alert')).toHaveText([
     'They must be 18 or over.',
-    'Choose one to go on.',
-    'Tick this box to go on.',
+    'Choose one to continue.',
+    'Select this box to continue.',
   ])
   await expect(age).toBeFocused()
   await screenshot(page, 'ward-form')

@@ -25,7 +25,7 @@ const WORDING: Record<Language, (code: string) => { subject: string; lines: stri
     subject: `आपका ${APP_NAME.hi} कोड ${code} है`,
     lines: [
       `${APP_NAME.hi} में साइन इन करने का आपका कोड यह है: ${code}`,
-      `यह ${CODE_LIFE_MINUTES} मिनट तक, केवल एक बार काम करेगा।`,
+      `यह ${CODE_LIFE_MINUTES} मिनट तक, सिर्फ़ एक बार काम करेगा।`,
       'यह कोड किसी को न बताएँ। हम आपसे यह कोड कभी नहीं माँगेंगे।',
       'अगर आपने कोड नहीं माँगा था, तो आपको कुछ करने की ज़रूरत नहीं है।',
     ],

@@ -78,7 +78,7 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps): Reac
   return (
     <Row
       title={title}
-      label={[title, t('chat.list.group'), spoken].join(', ')}
+      label={[title, t('groups.one'), spoken].join(', ')}
       leading={<Avatar name={title} icon={Users} />}
       {...row}
     />

@@ -24,7 +24,7 @@ export function PersonActions({ person, onDone }: PersonActionsProps): ReactNode
         <Button
           variant='secondary'
           icon={UserRound}
-          label={t('chat.viewProfile')}
+          label={t('common.viewProfile')}
           onPress={openProfile}
         />
       )}

@@ -20,7 +20,7 @@ function NoChats(): ReactNode {
       title={t('chat.list.emptyTitle')}
       message={t('chat.list.emptyMessage')}
     >
-      <Button label={t('chat.list.findPeople')} onPress={() => navigation.navigate('Discover')} />
+      <Button label={t('common.findPeople')} onPress={() => navigation.navigate('Discover')} />
       <Button
         variant='secondary'
         label={t('chat.list.seeRequests')}

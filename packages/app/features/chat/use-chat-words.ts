@@ -23,7 +23,7 @@ export function useChatWords(): ChatWords {
     group?.name ?? (buddy ? name(buddy) : t('chat.title'))
 
   const sender: ChatWords['sender'] = ({ isMine, sender: person }, ward) => {
-    if (isMine && !ward) return t('chat.you')
+    if (isMine && !ward) return t('common.you')
     if (isMine && ward) return t('chat.onBehalf', { caregiver: me.displayName, ward: name(ward) })
     if (!person) return t('chat.formerMember')
     if (!person.caregiverName || person.deleted) return name(person)

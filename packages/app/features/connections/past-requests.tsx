@@ -51,7 +51,7 @@ function PastRows(): ReactNode {
           {query.hasNextPage && (
             <Button
               variant='secondary'
-              label={t('connections.past.more')}
+              label={t('common.showMore')}
               isBusy={query.isFetchingNextPage}
               onPress={() => query.fetchNextPage()}
             />

@@ -91,7 +91,7 @@ export function ConnectionsScreen(): ReactNode {
       title={t('connections.empty')}
       message={t('connections.emptyHint')}
     >
-      <Button label={t('connections.find')} onPress={() => navigation.navigate('Discover')} />
+      <Button label={t('common.findPeople')} onPress={() => navigation.navigate('Discover')} />
     </EmptyState>
   ) : (
     <QueryFallback query={query} />

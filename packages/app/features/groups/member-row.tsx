@@ -25,7 +25,7 @@ export function MemberRow({ group, member }: { group: Group; member: Person }): 
   const isOwner = member.userId === group.ownerId
 
   if (member.userId === me.id)
-    return <PersonRow person={member} detail={t(isOwner ? 'groups.youOwn' : 'groups.you')} />
+    return <PersonRow person={member} detail={t(isOwner ? 'groups.youOwn' : 'common.you')} />
 
   function openProfile(): void {
     close()
@@ -52,7 +52,7 @@ export function MemberRow({ group, member }: { group: Group; member: Person }): 
             <Button
               variant='secondary'
               icon={UserRound}
-              label={t('groups.viewProfile')}
+              label={t('common.viewProfile')}
               onPress={openProfile}
             />
           )}

@@ -48,7 +48,7 @@ export function GroupsScreen(): ReactNode {
   )
 
   return (
-    <Page title={t('groups.title')} body='flush' footer={!isEmpty && createButton}>
+    <Page title={t('navigation.Groups')} body='flush' footer={!isEmpty && createButton}>
       <WaitingBanner />
       <QueryState query={query}>{() => (isEmpty ? empty : lists)}</QueryState>
     </Page>

@@ -25,7 +25,7 @@ export function useGroupWrite<R extends Route>(
   const { mutate, isPending, error } = useMutation({
     mutationFn: (input: RouteInput<R>) => queueWrite(route, input),
     onSuccess: (result) => {
-      announce(result.isQueued ? t('groups.waiting') : done)
+      announce(result.isQueued ? t('common.changeWaiting') : done)
       onTaken?.(result.isQueued ? undefined : result.answer)
     },
     // A refusal, too, means that what shows is out of date.

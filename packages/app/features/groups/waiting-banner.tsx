@@ -14,7 +14,7 @@ export function WaitingBanner(): ReactNode {
   if (!isWaiting || isOnline) return null
   return (
     <YStack paddingHorizontal='lg' paddingBottom='sm'>
-      <Banner isSilent icon={Clock} message={t('groups.waiting')} />
+      <Banner isSilent icon={Clock} message={t('common.changeWaiting')} />
     </YStack>
   )
 }

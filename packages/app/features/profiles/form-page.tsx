@@ -36,7 +36,7 @@ export function FormPage<Values extends FieldValues, Output>({
   const [warning, setWarning] = useState<{ message: string; values: Output; isOpen: boolean }>()
   const saving = useMutation({
     mutationFn: props.save,
-    onSuccess: ({ isQueued }) => announce(t(isQueued ? 'profiles.form.queued' : 'common.saved')),
+    onSuccess: ({ isQueued }) => announce(t(isQueued ? 'common.changeWaiting' : 'common.saved')),
     onError: showRefusal,
   })
   const guard = useLeaveGuard(form.formState.isDirty, saving.isSuccess || props.isDone === true)

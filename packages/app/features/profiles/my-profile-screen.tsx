@@ -40,7 +40,7 @@ export function MyProfileScreen(): ReactNode {
   return (
     <Page title={t('navigation.MyProfile')}>
       {hasUnsentEdits && !isOnline && (
-        <Banner isSilent icon={Clock} message={t('profiles.form.queued')} />
+        <Banner isSilent icon={Clock} message={t('common.changeWaiting')} />
       )}
       {me.paused && <Banner isSilent icon={CirclePause} message={t('profiles.break.active')} />}
       {me.positionSource === 'too_far' && (

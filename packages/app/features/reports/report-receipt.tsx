@@ -1,4 +1,4 @@
-import { HELPLINES } from '@saathi/core/resources/helplines'
+import { findHelpline } from '@saathi/core/resources/helplines'
 import { Button } from '@saathi/ui/button'
 import { FieldError } from '@saathi/ui/field-error'
 import { focusOn, whenSettled } from '@saathi/ui/focus'
@@ -31,7 +31,7 @@ export function ReportReceipt(props: ReportReceiptProps): ReactNode {
   const block = useBlock(person, onBlocked)
   const heading = useRef<View>(null)
   const purpose = isAboutMoney ? 'fraud' : 'emergency'
-  const helpline = HELPLINES.find((each) => each.country === country && each.purpose === purpose)
+  const helpline = findHelpline(country, purpose)
 
   // The button that had the focus is gone.
   useEffect(() => whenSettled(() => focusOn(heading)), [])

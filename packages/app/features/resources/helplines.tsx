@@ -8,9 +8,11 @@ import Phone from 'lucide-react-native/icons/phone'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
+import { useLanguage } from '../../provider/i18n/language'
 
-function HelplineRow({ name, number, purpose }: Helpline): ReactNode {
+function HelplineRow({ name: names, number, purpose }: Helpline): ReactNode {
   const { t } = useTranslation()
+  const name = names[useLanguage()]
   const [hasFailed, setHasFailed] = useState(false)
   const words = { name, number, purpose: t(`resources.purposes.${purpose}`) }
   // A screen reader would say 1930 as a year.

@@ -31,7 +31,7 @@ export function ListEnd({ query, filters, onShowMore, onChange }: ListEndProps):
         {!isOnline && <Text tone='muted'>{t('errors.offline')}</Text>}
         <Button
           variant='secondary'
-          label={t('search.showMore')}
+          label={t('common.showMore')}
           isBusy={query.isFetchingNextPage}
           isDisabled={!isOnline}
           onPress={onShowMore}

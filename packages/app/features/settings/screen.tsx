@@ -22,10 +22,10 @@ import { ThemeChoice } from './theme-choice'
 
 const LINKS = [
   { screen: 'MyProfile', label: 'settings.editProfile', icon: UserRoundPen },
-  { screen: 'Blocked', label: 'settings.blocked', icon: Ban },
+  { screen: 'Blocked', label: 'blocks.title', icon: Ban },
   { screen: 'Passkeys', label: 'passkeys.title', icon: KeyRound },
   { screen: 'About', label: 'settings.about.title', icon: Info },
-  { screen: 'DeleteAccount', label: 'settings.deleteAccount', icon: Trash2 },
+  { screen: 'DeleteAccount', label: 'deletion.delete', icon: Trash2 },
 ] as const
 
 /** The server needs it only for mail, so the app has changed whatever it answers. */

@@ -44,7 +44,7 @@ export function WardFormScreen(): ReactNode {
 
   if (!wardId || ward) return <WardEditor key={wardId} ward={wardId ? ward : undefined} />
   return (
-    <Page title={t('wards.title')}>
+    <Page title={t('navigation.Wards')}>
       <QueryState query={query}>{() => <EmptyState title={t('profiles.gone')} />}</QueryState>
     </Page>
   )

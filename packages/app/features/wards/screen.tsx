@@ -60,7 +60,7 @@ export function WardsScreen(): ReactNode {
 
   return (
     <Page
-      title={t('wards.title')}
+      title={t('navigation.Wards')}
       footer={isCaregiver && count < MAX_WARDS ? addButton : undefined}
     >
       <QueryState query={query}>{() => (count === 0 ? empty : list)}</QueryState>

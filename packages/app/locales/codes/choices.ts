@@ -25,7 +25,7 @@ export const TALK_PREFERENCE_LABELS: Record<TalkPreference, Label> = {
   text_only: { en: 'Text only', hi: 'सिर्फ़ लिखकर' },
   simple_sentences: { en: 'Short and simple sentences', hi: 'छोटे और आसान वाक्य' },
   time_to_reply: { en: 'I need time to reply', hi: 'मुझे जवाब देने में समय लगता है' },
-  screen_reader: { en: 'I use a screen reader', hi: 'मेरे पास स्क्रीन रीडर है' },
+  screen_reader: { en: 'I use a screen reader', hi: 'मुझे संदेश स्क्रीन रीडर पढ़कर सुनाता है' },
   sign_language: { en: 'I use sign language', hi: 'मेरी बातचीत सांकेतिक भाषा में होती है' },
   communication_aid: {
     en: 'I use a communication aid',

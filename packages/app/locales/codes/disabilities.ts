@@ -61,7 +61,7 @@ export const DISABILITY_ENTRIES: Record<Disability, Entry<DisabilityGroup>> = {
   limb_difference: {
     group: 'physical',
     en: 'Amputation or limb difference',
-    hi: 'हाथ या पैर न होना या अलग होना',
+    hi: 'हाथ या पैर न होना, या उनकी बनावट अलग होना',
     also: 'amputee|limb loss|prosthetic|artificial limb|अंग विच्छेदन|कृत्रिम अंग',
   },
   spinal_cord_injury: {
@@ -85,7 +85,7 @@ export const DISABILITY_ENTRIES: Record<Disability, Entry<DisabilityGroup>> = {
   dwarfism: {
     group: 'physical',
     en: 'Dwarfism or short stature',
-    hi: 'बौनापन',
+    hi: 'छोटा कद (बौनापन)',
     also: 'little person|achondroplasia|छोटा कद|baunapan',
   },
   leprosy_cured: {

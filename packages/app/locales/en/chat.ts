@@ -2,18 +2,14 @@ export const chat = {
   list: {
     emptyTitle: 'No chats yet',
     emptyMessage: 'When you and someone else become buddies, your chat shows here.',
-    findPeople: 'Find people',
     seeRequests: 'See requests',
-    group: 'Group',
     noMessages: 'No messages yet. Say hello.',
     unread_one: '{{count}} unread message',
     unread_other: '{{count}} unread messages',
     draft: 'Draft: {{text}}',
-    closed: 'Closed',
   },
   title: 'Chat',
   messages: 'Messages',
-  you: 'You',
   formerMember: 'Former member',
   onBehalf: '{{caregiver}}, for {{ward}}',
   writingFor: 'You are writing for {{ward}}',
@@ -37,7 +33,6 @@ export const chat = {
   closed: 'This chat is closed.',
   howTheyTalk: 'How {{name}} likes to talk',
   options: 'Profile, block or report',
-  viewProfile: 'View profile',
   groupDetails: 'Group details',
   start: {
     title: 'Say hello',
@@ -46,7 +41,7 @@ export const chat = {
     hello: 'Hello! How are you today?',
     day: 'What do you like to do on a free day?',
     shared: 'We both like {{interest}}. What do you like most about it?',
-    sharedStart: 'I like {{interest}} too. How did you get into it?',
+    sharedStart: 'I like {{interest}} too. How did you start?',
   },
   composer: {
     label: 'Message',
@@ -74,7 +69,6 @@ export const chat = {
   },
   money: {
     note: 'This message may be asking for money or a code. You do not have to send anything. If you are not sure, ask someone you trust.',
-    report: 'Report',
     helpline: 'Fraud helpline: {{number}}',
   },
   contact: {

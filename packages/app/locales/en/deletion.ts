@@ -3,9 +3,9 @@ export const deletion = {
   effect: {
     hidden:
       'Your profile is hidden right away. Your chats close, and waiting requests are cancelled.',
-    messages: 'Messages you sent stay in other people’s chats. They show as from "Deleted user".',
+    messages: 'Messages you sent stay in other people’s chats. They show as from “Deleted user”.',
     restore: 'You can change your mind. Sign in within {{days}} days to get your account back.',
-    erased: 'After {{days}} days, we erase your profile, photo and email address for good.',
+    erased: 'After {{days}} days, we erase your profile, photo and email address forever.',
   },
   wards: 'The same happens to the profiles of the people you care for.',
   first: 'Before you go',
@@ -24,7 +24,7 @@ export const deletion = {
   daysLeft_other: 'You have {{count}} more days to get it back',
   lastDay: 'You have less than a day to get it back',
   restoreMessage:
-    'Restore it, and your profile, buddies and chats come back. If you do not, we erase it for good.',
+    'Restore it, and your profile, buddies and chats come back. If you do not, we erase it forever.',
   restore: 'Restore my account',
   stayDeleted: 'Keep it deleted and sign out',
   restored: 'Your account is back.',

@@ -43,7 +43,7 @@ export const errors = {
     ward_underage: 'They must be 18 or over.',
     members_only: 'Only members can list disabilities.',
     has_wards: 'First remove the people you care for. Then you can change your account type.',
-    consent_required: 'Tick this box to go on.',
+    consent_required: 'Select this box to continue.',
     place_limit: 'You can change your place 5 times a day. Try again tomorrow.',
     not_a_picture: 'We cannot read this file as a photo. Choose another photo.',
     photo_too_large: 'This photo is over 15 MB. Choose a smaller one.',

@@ -53,7 +53,7 @@ export const moderation = {
     title: 'A warning from the moderators',
     broke: 'A moderator found that your account broke this rule:',
     rule: {
-      harassment: 'Be kind. Do not insult, threaten or pester anyone.',
+      harassment: 'Be kind. Do not insult, threaten or bully anyone.',
       spam: 'Do not advertise, or send the same message to many people.',
       fake_profile: 'Be yourself. Your name, age and photo must be true.',
       asking_for_money: 'Never ask anyone for money, gifts or codes.',

@@ -6,6 +6,6 @@ export const outbox = {
     report: 'Your report was not sent',
     change: 'Your change was not saved',
   },
-  triedLater: 'It was waiting for a connection. We tried to send it, and it did not go through.',
+  triedLater: 'It was waiting for a connection. We tried to send it, and that did not work.',
   understood: 'OK',
 } as const

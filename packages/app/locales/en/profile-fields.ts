@@ -1,5 +1,5 @@
 export const profileFields = {
-  chooseOne: 'Choose one to go on.',
+  chooseOne: 'Choose one to continue.',
   chosen_one: '{{count}} chosen',
   chosen_other: '{{count}} chosen',
   chosenOf: '{{chosen}} chosen. You can choose up to {{max}}.',
@@ -67,7 +67,7 @@ export const profileFields = {
     label: 'Location',
     why: {
       near: 'It helps us find people near you.',
-      rough: 'We keep only a rough point, within about 1 km.',
+      rough: 'We keep only your approximate location, to about 1 km.',
       hidden: 'Other people never see it. They see only words like “under 25 km”.',
     },
     device: 'Use my approximate location',
@@ -98,7 +98,7 @@ export const profileFields = {
     },
     report: {
       title: 'Tell us if something feels wrong.',
-      text: 'You can block or report anyone. We do not tell them.',
+      text: 'You can block or report anyone. We do not tell them that you did.',
     },
   },
 } as const

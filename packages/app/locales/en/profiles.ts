@@ -42,7 +42,7 @@ export const profiles = {
     place: 'Edit city',
     'account-type': 'Edit account type',
     'looking-for': 'Edit what you are looking for',
-    bio: 'Edit what you wrote about you',
+    bio: 'Edit what you wrote about yourself',
     interests: 'Edit interests',
     disabilities: 'Edit disabilities',
     talk: 'Edit how you like to talk',
@@ -60,7 +60,7 @@ export const profiles = {
     verified:
       'Verified means this person matched their photo on a video call. It tells you nothing else about them.',
     unverified: 'Not verified. Buddies can check each other with a one-minute video call.',
-    managed: 'A parent or guardian runs this profile, and reads and writes its messages.',
+    managed: 'A parent or guardian manages this profile, and reads and writes its messages.',
   },
   ownBadge: {
     verified: 'Verified means you matched your photo on a video call.',
@@ -75,7 +75,7 @@ export const profiles = {
   whoSeesBirthDate: 'Others see your age. They never see your date of birth.',
   whoSeesDisabilities:
     'People who open your profile see these, and can find you by them. You can keep them private.',
-  usesDevice: 'We have your rough location from before. It stays unless you choose again.',
+  usesDevice: 'We have your approximate location from before. It stays unless you choose again.',
   placeLimit: 'To keep everyone safe, you can change your place {{times}} times a day.',
   break: {
     label: 'Take a break',
@@ -94,7 +94,6 @@ export const profiles = {
     disabilities: 'Only members list disabilities. Yours will be removed from your profile.',
   },
   form: {
-    queued: 'Your change is waiting. We will send it when we can connect.',
     fixMarked: 'Not saved yet. Check the marked answers.',
     warningTitle: 'Before you save',
     saveAnyway: 'Yes, save',

@@ -7,8 +7,6 @@ export const settings = {
     dark: 'Dark',
   },
   editProfile: 'Edit my profile',
-  blocked: 'Blocked people',
-  deleteAccount: 'Delete my account',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMeaning:
@@ -24,7 +22,7 @@ export const settings = {
     stored: {
       profile: {
         title: 'Your profile',
-        text: 'People who are signed in and live in your country can see it. So can your buddies and people in your groups. They see your age, not your birth date. You can keep your disabilities private.',
+        text: 'People who are signed in and live in your country can see it. So can your buddies and people in your groups. They see your age, not your date of birth. You can keep your disabilities private.',
       },
       email: {
         title: 'Your email address',
@@ -32,7 +30,7 @@ export const settings = {
       },
       location: {
         title: 'Your location',
-        text: 'We store your city, and a location that is rounded to about 1 km. People see your city and a rough distance, like “under 25 km”.',
+        text: 'We store your city, and a location that is rounded to about 1 km. People see your city and an approximate distance, like “under 25 km”.',
       },
       messages: {
         title: 'Your messages',
@@ -56,9 +54,9 @@ export const settings = {
     credits: {
       places:
         'Place names and coordinates from GeoNames (https://www.geonames.org/), CC BY 4.0, filtered and corrected.',
-      states: 'Hindi state names from Unicode CLDR, © Unicode, Inc., under the Unicode licence.',
+      states: 'Hindi state names from Unicode CLDR, © Unicode, Inc., under the Unicode License.',
       fonts:
-        'The Inter and Noto Sans Devanagari fonts, under the SIL Open Font License. Icons from Lucide, under the ISC licence.',
+        'The Inter and Noto Sans Devanagari fonts, under the SIL Open Font License. Icons from Lucide, under the ISC License.',
       hindi: 'The Hindi text was written by a language model. No Hindi speaker has checked it yet.',
     },
   },

@@ -1,7 +1,6 @@
 export const wards = {
-  title: 'People I care for',
   intro:
-    'Each person has their own profile. You look for friends and write messages for them. Others see "Managed by caregiver".',
+    'Each person has their own profile. You look for friends and write messages for them. Others see “Managed by caregiver”.',
   emptyTitle: 'No one yet',
   empty: 'Add a person you care for. Then you can look for friends for them.',
   notCaregiver: 'This is for caregivers. You can change your account type in My profile.',

@@ -4,18 +4,14 @@ export const chat: Translation<'chat'> = {
   list: {
     emptyTitle: 'अभी कोई चैट नहीं है',
     emptyMessage: 'किसी से दोस्ती होने पर आपकी चैट यहाँ दिखेगी।',
-    findPeople: 'लोगों को खोजें',
     seeRequests: 'अनुरोध देखें',
-    group: 'समूह',
     noMessages: 'अभी कोई संदेश नहीं है। नमस्ते कहें।',
     unread_one: '{{count}} संदेश पढ़ना बाकी है',
     unread_other: '{{count}} संदेश पढ़ने बाकी हैं',
     draft: 'ड्राफ़्ट: {{text}}',
-    closed: 'बंद',
   },
   title: 'चैट',
   messages: 'संदेश',
-  you: 'आप',
   formerMember: 'पूर्व सदस्य',
   onBehalf: '{{caregiver}}, {{ward}} की ओर से',
   writingFor: 'आपके संदेश {{ward}} की ओर से जाएँगे',
@@ -39,7 +35,6 @@ export const chat: Translation<'chat'> = {
   closed: 'यह चैट बंद है।',
   howTheyTalk: '{{name}} को ऐसे बात करना पसंद है',
   options: 'प्रोफ़ाइल, ब्लॉक या रिपोर्ट',
-  viewProfile: 'प्रोफ़ाइल देखें',
   groupDetails: 'समूह की जानकारी',
   start: {
     title: 'नमस्ते कहें',
@@ -76,7 +71,6 @@ export const chat: Translation<'chat'> = {
   },
   money: {
     note: 'हो सकता है इस संदेश में पैसे या कोई कोड माँगा गया हो। आपको कुछ भी भेजने की ज़रूरत नहीं है। शक हो तो किसी भरोसेमंद व्यक्ति से पूछें।',
-    report: 'रिपोर्ट करें',
     helpline: 'धोखाधड़ी हेल्पलाइन: {{number}}',
   },
   contact: {

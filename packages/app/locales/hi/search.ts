@@ -16,7 +16,7 @@ export const search: Translation<'search'> = {
   name: {
     distance: 'दूरी',
     age: 'उम्र',
-    gender: 'लिंग',
+    gender: 'जेंडर',
     interests: 'रुचियाँ',
     disabilities: 'दिव्यांगता',
     lookingFor: 'किसकी तलाश है',
@@ -62,7 +62,6 @@ export const search: Translation<'search'> = {
   found_other: '{{count}} लोग मिले। पास वाले पहले हैं।',
   shown_one: '{{count}} व्यक्ति दिख रहा है। और भी हैं।',
   shown_other: '{{count}} लोग दिख रहे हैं। पास वाले पहले हैं। और भी हैं।',
-  showMore: 'और दिखाएँ',
   end: 'इस खोज में इतने ही लोग हैं।',
   widen: '{{km}} किमी तक खोजें',
   widenMiles: '{{km}} किमी (लगभग {{miles}} मील) तक खोजें',

@@ -1,5 +1,5 @@
 import type { Person } from '@saathi/core/people/schemas'
-import { HELPLINES } from '@saathi/core/resources/helplines'
+import { findHelpline } from '@saathi/core/resources/helplines'
 import { Banner } from '@saathi/ui/banner'
 import { Button } from '@saathi/ui/button'
 import Flag from 'lucide-react-native/icons/flag'
@@ -15,7 +15,7 @@ type MoneyNoteProps = { sender: Person | null; onReport: (person: Person) => voi
 export function MoneyNote({ sender, onReport }: MoneyNoteProps): ReactNode {
   const { t } = useTranslation()
   const { country } = useMe()
-  const helpline = HELPLINES.find((line) => line.country === country && line.purpose === 'fraud')
+  const helpline = findHelpline(country, 'fraud')
   return (
     <Banner isSilent icon={Shield} message={t('chat.money.note')}>
       {sender && (
@@ -23,7 +23,7 @@ export function MoneyNote({ sender, onReport }: MoneyNoteProps): ReactNode {
           isCompact
           variant='secondary'
           icon={Flag}
-          label={t('chat.money.report')}
+          label={t('safety.report')}
           onPress={() => onReport(sender)}
         />
       )}
