@@ -66,7 +66,7 @@ export async function answerFromMemory(config: InternalAxiosRequestConfig): Prom
   const answer = server.answers[call] ?? FIXED[call]
   server.calls.push(call)
   if (!answer) server.unknownCalls.push(call)
-  const isPublic = /^\/(auth|server)/.test(config.url ?? '')
+  const isPublic = /^\/(auth|server|places)/.test(config.url ?? '')
   if (!isPublic && config.headers.Authorization !== `Bearer ${server.tokens.accessToken}`) {
     refusal('unauthorized')
   }
