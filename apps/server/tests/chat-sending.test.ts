@@ -151,10 +151,10 @@ describe('bad input', () => {
     setClock(Date.now())
     await Promise.all(numbers(SEND_LIMIT.messages).map((n) => asha.say(channelId, `${n}`)))
     expect(await refusalOf(await asha.connect(), channelId, 'more')).toBe('rate_limited')
-    expect(await ravi.say(channelId, 'stop')).toMatchObject({ seq: 201 })
+    expect(await ravi.say(channelId, 'stop')).toMatchObject({ seq: SEND_LIMIT.messages + 1 })
 
     setClock(Date.now() + SEND_LIMIT.seconds * 1000 + 1)
-    expect(await asha.say(channelId, 'sorry')).toMatchObject({ seq: 202 })
+    expect(await asha.say(channelId, 'sorry')).toMatchObject({ seq: SEND_LIMIT.messages + 2 })
   })
 })
 

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto'
 import { expect, it } from 'vitest'
+import { answerTo, emitMessage, textsOf, twoBuddies } from './support/chat'
 import { ok } from './support/client'
 import { befriend } from './support/people'
 import { itemsOf } from './support/safety'
-import { useServer } from './support/server'
+import { setClock, useServer } from './support/server'
 
 // What clients other than the app send, and rightly expect to work.
 
@@ -31,4 +33,40 @@ it('takes a UUID of any version as an id', async () => {
   const id = '11111111-1111-1111-1111-111111111111'
   expect((await person.post('/connections', { toId: id })).status).toBe(404)
   expect((await person.post('/groups', { name: 'Chai club', clientId: id })).status).toBe(201)
+})
+
+it('takes a burst of 200 in the middle of a talk, and answers its repeat the same', async () => {
+  const { asha, channelId } = await twoBuddies(server)
+  setClock(Date.now())
+  await asha.say(channelId, 'Before')
+  const clientIds = Array.from({ length: 200 }, () => randomUUID())
+  const burst = () =>
+    Promise.all(
+      clientIds.map((clientId) =>
+        answerTo(asha, 'ack', emitMessage(asha, channelId, 'Queued', { clientId })),
+      ),
+    )
+  expect(await burst()).toEqual(await burst())
+})
+
+it('answers a clientId as it was written, and knows it in either case', async () => {
+  const { asha, channelId } = await twoBuddies(server)
+  const id = randomUUID()
+  for (const clientId of [id.toUpperCase(), id]) emitMessage(asha, channelId, 'Hi', { clientId })
+  expect(await answerTo(asha, 'ack', id.toUpperCase())).toMatchObject({ seq: 1 })
+  expect(await answerTo(asha, 'ack', id)).toMatchObject({ seq: 1 })
+})
+
+it('pages messages by cursor, as any other list, in either direction', async () => {
+  const { asha, channelId } = await twoBuddies(server)
+  for (const text of ['1', '2', '3']) await asha.say(channelId, text)
+  const secondPage = async (query) => {
+    const path = `/channels/${channelId}/messages?${query}`
+    const { items, nextCursor } = await ok(
+      asha.get(`${path}&cursor=${(await ok(asha.get(path))).nextCursor}`),
+    )
+    return [textsOf(items), nextCursor]
+  }
+  expect(await secondPage('limit=2')).toEqual([['1'], null])
+  expect(await secondPage('limit=2&after=0')).toEqual([['3'], null])
 })

@@ -23,7 +23,10 @@ export function registerChat(context: Context): void {
   })
 
   serve(listMessagesRoute, async ({ viewer, params, query }) => {
-    const found = await listMessages(db, viewer.id, params.id, { ...query, limit: query.limit + 1 })
+    const range = { ...query, limit: query.limit + 1 }
+    if (query.cursor !== undefined)
+      range[query.after === undefined ? 'before' : 'after'] = query.cursor
+    const found = await listMessages(db, viewer.id, params.id, range)
     if (!found) throw new Refusal('not_found')
     const page = found.slice(0, query.limit)
     const nextCursor = found.length > query.limit ? String(page.at(-1)?.seq) : null

@@ -52,7 +52,8 @@ export function registerSending({ db, log, hub, on, events }: Context): void {
       const { clientId } = sent
       const senderId = socket.data.userId
       await spend(senderId)
-      const result = await post({ id: randomUUID(), senderId, kind: 'text', ...sent })
+      const ids = { id: randomUUID(), senderId, clientId: clientId.toLowerCase() }
+      const result = await post({ ...sent, ...ids, kind: 'text' })
       switch (result.outcome) {
         case 'stored':
         case 'repeated':

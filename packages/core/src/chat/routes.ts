@@ -28,6 +28,8 @@ export const listMessagesRoute = defineRoute({
   query: z.object({
     after: seqParamSchema,
     before: seqParamSchema,
+    /** A page's `nextCursor`. It moves `after` if that is given, and otherwise `before`. */
+    cursor: seqParamSchema,
     limit: z.coerce.number<number>().int().min(1).max(PAGE_SIZE.max).default(PAGE_SIZE.usual),
   }),
   response: messagePageSchema,

@@ -11,7 +11,8 @@ export const CHANNEL_KINDS = ['direct', 'group'] as const
 export const PAGE_SIZE = { usual: 50, max: 200 }
 /** Counting stops here, so that a chat that is never opened stays cheap to list. */
 export const MAX_UNREAD_COUNT = 1000
-export const SEND_LIMIT = { messages: 200, seconds: 10 }
+/** Room for a burst of 200, the same again when its answers were lost, and talk around it. */
+export const SEND_LIMIT = { messages: 500, seconds: 10 }
 
 export const seqSchema = z.int32().min(0)
 
@@ -35,7 +36,8 @@ export const messageTextSchema = textSchema(MESSAGE_LENGTH)
 
 export const sendMessageSchema = z.object({
   channelId: idSchema,
-  clientId: idSchema,
+  /** Keeps its letter case, because its sender looks for the same text in the answer. */
+  clientId: z.guid(),
   // Nobody types a NUL, so on the wire it marks a broken client.
   text: z
     .string()
