@@ -21,19 +21,12 @@ function toSearcher({ user, profile }: Perspective): Searcher {
   return { userId, country, latCell, lngCell, interests, disabilities }
 }
 
-export function registerSearch({ app, serve, db, scheduler }: Context): void {
+export function registerSearch({ serve, db, scheduler }: Context): void {
   let census = NO_CENSUS
-  const recount = async (): Promise<void> => {
+  // Search is right without a census, only slower, so it need not wait for the first.
+  scheduler.sweep(async () => {
     census = await takeCensus(db)
-  }
-  // Search is right without a census, only slower, so the start does not wait for the first.
-  let first: Promise<void> | undefined
-  app.addHook('onListen', async () => {
-    first = recount()
-    await first
   })
-  app.addHook('preClose', async () => void (await Promise.allSettled([first])))
-  scheduler.sweep(recount)
   const engine = createSearchEngine(db, () => census)
   let cursorKey: Buffer | undefined
 
