@@ -1,6 +1,6 @@
 import { chatter } from '../../../apps/server/tests/support/chat'
 import { befriend } from '../../../apps/server/tests/support/people'
-import { ask } from '../../../apps/server/tests/support/safety'
+import { addWard, ask, CAREGIVER } from '../../../apps/server/tests/support/safety'
 import { expect, test } from '../support/fixtures'
 import { title } from '../support/page'
 import { openFromMenu, signInByCode, signOutFromSettings } from '../support/sign-in'
@@ -71,6 +71,10 @@ test('a message and a request raise notices, and a press opens their screens', a
   await pressLast(page)
   await expect(title(page)).toHaveText('Requests')
   await expect(page.getByRole('tab', { name: 'Requests, 1 waiting' })).toBeVisible()
+
+  const caregiver = await server.join(CAREGIVER)
+  await ask(caregiver, asha, (await addWard(caregiver, 'Arun')).id)
+  await expect.poll(() => raised(page)).toContain('Arun, Managed by caregiver: New buddy request')
 })
 
 test('with permission refused the app works, and Settings says why', async ({

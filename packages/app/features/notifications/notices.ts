@@ -18,7 +18,7 @@ export function isSeenAlready(alert: Alert): boolean {
 export function toNotice(alert: Alert): Notice {
   return {
     tag: 'channelId' in alert ? alert.channelId : alert.kind,
-    title: alert.name,
+    title: alert.isWard ? `${alert.name}, ${t('profiles.person.managed')}` : alert.name,
     body: t(`notifications.${alert.kind}`),
   }
 }

@@ -1,9 +1,12 @@
+export type Sender = { userId: string; name: string; isWard: boolean }
+
 /** What the user should hear of. It never holds a message's text, which may name a disability. */
-export type Alert = { userId: string; name: string } & (
-  | { kind: 'message' | 'missedCall' | 'accepted'; channelId: string }
-  | { kind: 'request' }
-  | { kind: 'call' }
-)
+export type Alert = Sender &
+  (
+    | { kind: 'message' | 'missedCall' | 'accepted'; channelId: string }
+    | { kind: 'request' }
+    | { kind: 'call' }
+  )
 
 export type PushMessage = Alert | { kind: 'ringStopped' }
 

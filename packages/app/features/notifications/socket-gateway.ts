@@ -3,10 +3,10 @@ import type { ServerListeners } from '@saathi/core/realtime/events'
 import { currentSignIn } from '../../stores/session'
 import { socket } from '../../utils/socket'
 import { onIncomingMessage } from '../chat/engine/actions'
-import type { PushGateway, PushMessage } from './push-gateway'
+import type { PushGateway, PushMessage, Sender } from './push-gateway'
 
-function from({ userId, displayName }: Card | Person): { userId: string; name: string } {
-  return { userId, name: displayName }
+function from({ userId, displayName, managedByCaregiver }: Card | Person): Sender {
+  return { userId, name: displayName, isWard: managedByCaregiver }
 }
 
 /** Delivers what the open socket hears, so an app that is closed gets nothing. */
