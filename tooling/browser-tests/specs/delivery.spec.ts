@@ -172,3 +172,23 @@ test('a deleted account is "Deleted user" in previews and chats, also offline', 
   await page.getByRole('button', { name: /^Deleted user/ }).click()
   await expect(message(page, 'Deleted user: direct')).toBeVisible()
 })
+
+test('a message for a group that its sender was removed from is shown, not lost', async ({
+  server,
+  openApp,
+}) => {
+  const { asha, ravi } = await startChat(server)
+  const group = await formGroup(ravi, asha)
+  const page = await openApp({ as: asha, path: `/chats/${group.channelId}` })
+  await expect(messageBox(page)).toBeVisible()
+  await goOffline(page)
+  await send(page, 'A long letter')
+  await ok(ravi.delete(`/groups/${group.id}/members/${asha.id}`))
+  await goOnline(page)
+
+  const notice = page.getByRole('dialog', { name: 'What you wrote was not sent' })
+  await expect(notice).toContainText('A long letter')
+  await notice.getByRole('button', { name: 'OK' }).click()
+  await expect(notice).toBeHidden()
+  await expect.poll(() => savedAs(page, 'outbox')).toBe('')
+})

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test'
+import { chatter } from '../../../apps/server/tests/support/chat'
+import { ok } from '../../../apps/server/tests/support/client'
 import { befriend } from '../../../apps/server/tests/support/people'
 import { ask, block, itemsOf, joinAll } from '../../../apps/server/tests/support/safety'
 import { expectAccessible } from '../support/accessibility'
@@ -104,4 +106,39 @@ test('the blocked list names each person, and unblocks', async ({ server, openAp
   await expect(page.getByRole('alert')).toHaveText('Ravi is no longer blocked.')
   await expect(page.getByRole('heading', { name: 'You have not blocked anyone' })).toBeVisible()
   expect(await itemsOf(me, '/blocks')).toEqual([])
+})
+
+test('a report goes on when the other person blocks first, and its row goes', async ({
+  server,
+  openApp,
+}) => {
+  const [me, ravi] = await joinAll(server, {}, RAVI)
+  await ask(ravi, me)
+  const page = await openApp({ as: me, path: '/requests' })
+  await button(page, 'Report Ravi').click()
+  await page.getByRole('radio', { name: 'Asking for money' }).click()
+  await page.getByRole('textbox', { name: 'Note (optional)' }).fill('Wants gift cards')
+
+  await block(ravi, me)
+  await expect(page.getByText('No requests yet')).toBeAttached()
+  await button(page, 'Send report').click()
+  await button(page, 'Done').click()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  expect((await ok(me.get('/users/me/export'))).reports).toMatchObject([
+    { targetId: ravi.id, reason: 'asking_for_money', note: 'Wants gift cards' },
+  ])
+})
+
+test('a call does not ring while its block is still on the way', async ({ server, openApp }) => {
+  const [me, ravi] = [await server.join(), await chatter(server, RAVI)]
+  const { channelId } = await befriend(ravi, me)
+  const page = await openApp({ as: me, path: '/requests' })
+  await page.route('**/api/blocks', (route) => route.abort())
+  await button(page, 'Block Ravi').click()
+  await button(page, 'Block').click()
+  await expect(announcements(page)).toContainText('Ravi is blocked.')
+
+  ravi.socket.emit('call:invite', { channelId, kind: 'voice' })
+  expect(await ravi.next('call:ended')).toMatchObject({ reason: 'declined' })
+  await expect(page.getByRole('dialog')).toBeHidden()
 })

@@ -2,6 +2,7 @@ import { announce } from '@saathi/ui/announce'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { onDemand } from '../../components/on-demand'
+import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
 import { CallWindow } from './call-window'
 import { callEngine, closeNotice, useCalls } from './store'
 
@@ -26,7 +27,14 @@ export function CallOverlay(): ReactNode {
     })
   }, [t])
 
-  if (!isShown) return hasComplaint ? <ComplaintSheet /> : null
+  // The server may not have heard yet of a block that was made on this device.
+  const blocked = useBlockedUserIds()
+  const isWithBlocked = useCalls(({ call }) => !!call && blocked.has(call.person.userId))
+  useEffect(() => {
+    if (isWithBlocked) callEngine().hangUp()
+  }, [isWithBlocked])
+
+  if (!isShown || isWithBlocked) return hasComplaint ? <ComplaintSheet /> : null
   // Back and Escape close a notice. A stray press of either must not end a call.
   return (
     <CallWindow label={t('calls.title')} onEscape={closeNotice}>

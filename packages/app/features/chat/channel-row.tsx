@@ -29,13 +29,14 @@ function useWhen({ channel, calendar }: ChannelRowProps): string | undefined {
 
 export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps): ReactNode {
   const { t } = useTranslation()
-  const { id, buddy, ward, unreadCount } = props.channel
+  const { id, buddy, unreadCount } = props.channel
   const navigation = useAppNavigation()
-  const title = useChatWords().title(props.channel)
+  const words = useChatWords()
+  const title = words.title(props.channel)
   const { text, isLive, state } = useChannelPreview(props.channel)
   const when = useWhen(props)
   const isUnread = unreadCount > 0
-  const forWard = ward && t('chat.writingFor', { ward: ward.displayName })
+  const forWard = words.writingFor(props.channel)
   const stateWord = state && t(`chat.state.${state}`)
   const unread = isUnread && t('chat.list.unread', { count: unreadCount })
   const spoken = [unread, forWard, text, stateWord, when].filter(Boolean).join(', ')

@@ -28,7 +28,7 @@ export function ConversationScreen(): ReactNode {
 
   const notes = [
     channel?.buddy?.managedByCaregiver && t('profiles.person.managed'),
-    channel?.ward && t('chat.writingFor', { ward: channel.ward.displayName }),
+    channel && words.writingFor(channel),
     !isOnline && channel?.buddy && !channel.frozen && t('calls.notice.offline'),
   ]
 

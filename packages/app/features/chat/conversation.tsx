@@ -97,7 +97,7 @@ export function Conversation({ channel, cursor }: ConversationProps): ReactNode 
         <ReportSheet
           isOpen
           person={suspect}
-          initialReason='asking_for_money'
+          initial={{ reason: 'asking_for_money' }}
           onClose={() => setSuspect(undefined)}
         />
       )}

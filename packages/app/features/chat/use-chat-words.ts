@@ -8,6 +8,8 @@ type Written = Pick<Message, 'kind' | 'text'> & { isMine: boolean; sender: Perso
 
 type ChatWords = {
   title: (channel: Channel) => string
+  /** Whom the reader writes for in this chat, if it is a ward's. */
+  writingFor: (channel: Channel) => string | null
   /** Both names when a caregiver writes for a ward. `ward` is the reader's own in this chat. */
   sender: (message: Written, ward: Person | null) => string
   body: (message: Written) => string
@@ -21,6 +23,9 @@ export function useChatWords(): ChatWords {
 
   const title: ChatWords['title'] = ({ group, buddy }) =>
     group?.name ?? (buddy ? name(buddy) : t('chat.title'))
+
+  const writingFor: ChatWords['writingFor'] = ({ ward }) =>
+    ward && t('chat.writingFor', { ward: name(ward) })
 
   const sender: ChatWords['sender'] = ({ isMine, sender: person }, ward) => {
     if (isMine && !ward) return t('common.you')
@@ -38,5 +43,5 @@ export function useChatWords(): ChatWords {
   const sentence: ChatWords['sentence'] = (message, ward) =>
     t('chat.said', { sender: sender(message, ward), text: body(message) })
 
-  return { title, sender, body, sentence }
+  return { title, writingFor, sender, body, sentence }
 }

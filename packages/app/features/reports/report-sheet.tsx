@@ -1,12 +1,13 @@
-import { EVIDENCE_MESSAGES, type ReportReason } from '@saathi/core/reports/schemas'
+import { EVIDENCE_MESSAGES, type ReportForm } from '@saathi/core/reports/schemas'
 import { Banner } from '@saathi/ui/banner'
 import { Button } from '@saathi/ui/button'
 import { FieldError } from '@saathi/ui/field-error'
 import { Sheet } from '@saathi/ui/sheet'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type Someone, usePersonWords } from '../../components/use-person-words'
 import { errorMessage } from '../../utils/errors'
+import { closeInterruptedReport, keepReportOpen } from './interrupted-report'
 import { ReportFields } from './report-fields'
 import { ReportReceipt } from './report-receipt'
 import { useReportForm } from './use-report-form'
@@ -15,18 +16,41 @@ type ReportSheetProps = {
   person: Someone
   isOpen: boolean
   onClose: () => void
-  initialReason?: ReportReason
+  initial?: Partial<ReportForm>
   /** Runs when the sheet closes after a report, unless the person was blocked too. */
   onReported?: () => void
   onBlocked?: () => void
 }
 
 function ReportSteps(props: ReportSheetProps): ReactNode {
-  const { person, isOpen, onClose, initialReason, onReported, onBlocked } = props
+  const { person, isOpen, onClose, initial, onReported, onBlocked } = props
   const { t } = useTranslation()
   const name = usePersonWords().name(person)
-  const { form, send } = useReportForm(person, initialReason)
+  const { form, send } = useReportForm(person, initial)
   const title = t('safety.reportName', { name })
+
+  // By cancelling a request or blocking first, the other person can take away what holds this sheet.
+  const isUnfinished = useRef(isOpen)
+  useEffect(() => {
+    isUnfinished.current = isOpen && (send.isIdle || send.isError)
+  }, [isOpen, send.isIdle, send.isError])
+  const handOver = useEffectEvent(() => {
+    if (!isUnfinished.current) return
+    keepReportOpen(
+      <ReportSheet
+        isOpen
+        person={person}
+        initial={form.getValues()}
+        onClose={closeInterruptedReport}
+      />,
+    )
+  })
+  useEffect(() => () => handOver(), [])
+
+  const putAside = (): void => {
+    isUnfinished.current = false
+    onClose()
+  }
 
   const finish = (then?: () => void): void => {
     form.reset()
@@ -61,7 +85,7 @@ function ReportSteps(props: ReportSheetProps): ReactNode {
     </>
   )
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose} footer={footer}>
+    <Sheet isOpen={isOpen} title={title} onClose={putAside} footer={footer}>
       <Banner isSilent message={t('reports.evidence', { limit: EVIDENCE_MESSAGES })} />
       <ReportFields control={form.control} />
     </Sheet>

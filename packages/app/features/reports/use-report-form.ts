@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { reportRoute } from '@saathi/core/reports/routes'
-import { type ReportForm, type ReportReason, reportFormSchema } from '@saathi/core/reports/schemas'
+import { type ReportForm, reportFormSchema } from '@saathi/core/reports/schemas'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 import { type UseFormReturn, useForm } from 'react-hook-form'
 import type { Someone } from '../../components/use-person-words'
@@ -13,10 +13,10 @@ export type Reporting = {
   send: UseMutationResult<{ isQueued: boolean }, Error, ReportForm>
 }
 
-export function useReportForm(person: Someone, reason?: ReportReason): Reporting {
+export function useReportForm(person: Someone, initial?: Partial<ReportForm>): Reporting {
   const form = useForm({
     resolver: zodResolver(reportFormSchema),
-    defaultValues: { reason, note: '' },
+    defaultValues: { note: '', ...initial },
   })
   const send = useMutation({
     mutationFn: (values: ReportForm) =>

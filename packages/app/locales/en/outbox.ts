@@ -7,5 +7,9 @@ export const outbox = {
     change: 'Your change was not saved',
   },
   triedLater: 'It was waiting for a connection. We tried to send it, and that did not work.',
+  stranded: {
+    title: 'What you wrote was not sent',
+    reason: 'You are no longer in that group. To keep your words, copy them now.',
+  },
   understood: 'OK',
 } as const

@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect } from 'react'
 import { CallOverlay } from '../../features/calls/call-overlay'
 import { useChatEngine } from '../../features/chat/engine/use-chat-engine'
+import { StrandedMessagesNotice } from '../../features/chat/stranded-notice'
 import { WarningNotice } from '../../features/moderation/warning-notice'
 import { useNotifications } from '../../features/notifications/use-notifications'
 import { finishInterruptedOnboarding } from '../../features/onboarding/finish-interrupted'
 import { RefusedWriteNotice } from '../../features/outbox/refused-notice'
+import { InterruptedReport } from '../../features/reports/interrupted-report'
 import { saveResourcesAhead } from '../../features/resources/query'
 import { followChanges } from './follow-changes'
 import { keepConnected } from './keep-connected'
@@ -24,6 +26,8 @@ export function SignedInProvider({ children }: { children: ReactNode }): ReactNo
     <>
       {children}
       <RefusedWriteNotice />
+      <StrandedMessagesNotice />
+      <InterruptedReport />
       <WarningNotice />
       <CallOverlay />
     </>
