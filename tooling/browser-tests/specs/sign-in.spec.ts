@@ -1,8 +1,9 @@
 import { brotliCompressSync, constants } from 'node:zlib'
-import { MODERATOR_EMAIL, newEmail } from '../../../apps/server/tests/support/people'
+import { newEmail } from '../../../apps/server/tests/support/people'
 import { suspend } from '../../../apps/server/tests/support/safety'
 import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
+import { moderatorOf } from '../support/moderator'
 import { LARGE_TEXT } from '../support/open-app'
 import { screenshot, title } from '../support/page'
 import { signInByCode } from '../support/sign-in'
@@ -96,8 +97,7 @@ test('a server without mail says where the code is', async ({ startServer, openA
 
 test('a suspension shows its notice at once, and again at sign-in', async ({ server, openApp }) => {
   const person = await server.join()
-  const moderator = await server.signIn(MODERATOR_EMAIL)
-  if (!moderator.user) await server.join({ email: MODERATOR_EMAIL })
+  const moderator = await moderatorOf(server)
   const page = await openApp({ as: person })
   await expect(title(page)).toHaveText('Discover')
   await suspend(moderator, person)
