@@ -1,4 +1,3 @@
-import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import {
   accept,
@@ -14,6 +13,7 @@ import {
 import { type Chatter, chatter, twoBuddies } from './support/chat'
 import { ok } from './support/client'
 import { befriend, type TestPerson } from './support/people'
+import { putPhoto, redBlue } from './support/pictures'
 import { addWard, ask, block, itemsOf } from './support/safety'
 import { setClock, useServer } from './support/server'
 
@@ -34,15 +34,8 @@ async function verifiedPerson(fields = {}) {
   return person
 }
 
-async function putPhoto(person: TestPerson) {
-  const image = sharp({ create: { width: 300, height: 300, channels: 3, background: 'teal' } })
-  const form = new FormData()
-  form.set(
-    'photo',
-    new Blob([new Uint8Array(await image.jpeg().toBuffer())], { type: 'image/jpeg' }),
-    'me.jpg',
-  )
-  return ok(person.put('/users/me/photo', form))
+async function changePhoto(person: TestPerson) {
+  return ok(putPhoto(person, await redBlue().jpeg().toBuffer()))
 }
 
 test("a callee's confirmation in two calls earns the badge, which search shows at once", async () => {
@@ -123,7 +116,7 @@ test('a voice call, or a verification with either camera refused, cannot be conf
 })
 
 test.each([
-  ['photo', putPhoto],
+  ['photo', changePhoto],
   [
     'birth date',
     (person: TestPerson) => ok(person.patch('/users/me', { birthDate: '1980-01-01' })),

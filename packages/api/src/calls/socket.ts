@@ -1,8 +1,7 @@
 import { listCallsUnderWay } from '@saathi/queries/calls'
-import { RateLimiterMemory } from 'rate-limiter-flexible'
 import type { Context } from '../context'
+import { limitPerUser } from '../realtime/limit'
 import type { UserSocket } from '../realtime/sockets'
-import { Refusal } from '../refusal'
 import { accept, hangUp, markConnected, passSignal } from './answer'
 import { endCall } from './end'
 import { invite, ringIfCalled } from './invite'
@@ -15,7 +14,7 @@ type Handler<Payload> = (context: Context, payload: Payload, socket: UserSocket)
 
 export function registerCallEvents(context: Context): void {
   const { db, io, on, app, log } = context
-  const limiter = new RateLimiterMemory({ points: CALL_EVENTS_PER_MINUTE, duration: 60 })
+  const spend = limitPerUser(CALL_EVENTS_PER_MINUTE, 60)
   /** The latest work of each socket that has had to do with a call. */
   const latest = new Map<UserSocket, Promise<unknown>>()
   const logFailure = (error: unknown): void => log.error({ err: error }, 'a call event failed')
@@ -24,12 +23,9 @@ export function registerCallEvents(context: Context): void {
   const inTurn =
     <Payload>(handler: Handler<Payload>) =>
     (payload: Payload, socket: UserSocket): Promise<void> => {
-      const isWithinLimit = limiter.consume(socket.data.userId).then(
-        () => true,
-        () => false,
-      )
-      const work = Promise.all([isWithinLimit, latest.get(socket)]).then(([isAllowed]) => {
-        if (!isAllowed) throw new Refusal('rate_limited')
+      const spent = spend(socket.data.userId)
+      const work = Promise.allSettled([spent, latest.get(socket)]).then(async () => {
+        await spent
         return handler(context, payload, socket)
       })
       latest.set(socket, Promise.allSettled([work]))

@@ -2,25 +2,15 @@ import { randomUUID } from 'node:crypto'
 import type { RefusalCode } from '@saathi/core/chat/events'
 import { SEND_LIMIT } from '@saathi/core/chat/schemas'
 import { createMessageStore, type NewMessage } from '@saathi/queries/message-store'
-import { RateLimiterMemory } from 'rate-limiter-flexible'
 import { z } from 'zod'
 import type { Context } from '../context'
-import { Refusal } from '../refusal'
+import { limitPerUser } from '../realtime/limit'
 import { type CommitResult, createCommitter } from './committer'
 
 /** Whatever else is wrong with a payload, its sender needs to know which message it was. */
 const clientIdSchema = z.object({ clientId: z.string().max(100) })
 
 const REFUSAL_CODES: RefusalCode[] = ['invalid', 'rate_limited']
-
-export function limitPerUser(
-  points: number,
-  duration: number,
-): (userId: string) => Promise<unknown> {
-  const limiter = new RateLimiterMemory({ points, duration })
-  return (userId) =>
-    limiter.consume(userId).catch(() => Promise.reject(new Refusal('rate_limited')))
-}
 
 export function registerSending({ db, log, hub, on, events }: Context): void {
   const commit = createCommitter(createMessageStore(db), log)

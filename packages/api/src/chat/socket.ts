@@ -1,6 +1,7 @@
 import { listAudience, listMembersOf, moveReadMark } from '@saathi/queries/chats'
 import type { Context } from '../context'
-import { limitPerUser, registerSending } from './send'
+import { limitPerUser } from '../realtime/limit'
+import { registerSending } from './send'
 
 const SIGNAL_LIMIT = { reads: 300, typing: 20, seconds: 10 }
 

@@ -9,8 +9,8 @@ import { perSignIn } from '../../stores/per-sign-in'
 import { callApi } from '../../utils/api'
 import { socket } from '../../utils/socket'
 import { currentChats } from '../chat/engine/chats'
-import { TIMING } from './core/backoff'
 import { createOutbox, type Outbox } from './core/create-outbox'
+import { TIMING } from './core/timing'
 import type { OutboxState, QueuedWrite } from './core/types'
 
 export const useOutbox = create<OutboxState>(() => ({ entries: [] }))

@@ -2,10 +2,10 @@ import { AppState } from 'react-native'
 import { isOnline, onNetworkChange } from '../../stores/network'
 import { currentSignIn, endSignIn, onSignOut, renewAccessToken } from '../../stores/session'
 import { hasErrorCode } from '../../utils/api-error'
+import { type Backoff, retryDelay } from '../../utils/retry-delay'
 import { socket } from '../../utils/socket'
 
-const FIRST_WAIT_MS = 500
-const LONGEST_WAIT_MS = 30_000
+const BACKOFF: Backoff = { firstRetryMs: 500, longestRetryMs: 30_000 }
 
 /**
  * Keeps the socket open for whoever is signed in, until the returned function is called. Socket.IO
@@ -25,9 +25,8 @@ export function keepConnected(): () => void {
   }
 
   function connectLater(): void {
-    const wait = Math.min(FIRST_WAIT_MS * 2 ** refusals++, LONGEST_WAIT_MS)
     clearTimeout(timer)
-    timer = setTimeout(connectNow, wait * (0.5 + Math.random() / 2))
+    timer = setTimeout(connectNow, retryDelay(refusals++, BACKOFF))
   }
 
   async function onRefused({ message }: Error): Promise<void> {

@@ -56,7 +56,7 @@ export async function bootApp(platform: Platform) {
     ...(await import('../../provider/query/saved-cache')),
     ...(await import('../../provider/signed-in/follow-changes')),
     ...(await import('../../provider/signed-in/keep-connected')),
-    ...(await import('../../features/outbox/core/backoff')),
+    ...(await import('../../features/outbox/core/timing')),
     ...(await import('../../features/outbox/outbox')),
     ...(await import('../../features/outbox/writes')),
     ...(await import('../../features/chat/engine/actions')),

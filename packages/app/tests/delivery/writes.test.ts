@@ -5,7 +5,8 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { block, itemsOf } from '../../../../apps/server/tests/support/safety'
 import { setClock, useServer } from '../../../../apps/server/tests/support/server'
-import { retryDelay, TIMING } from '../../features/outbox/core/backoff'
+import { TIMING } from '../../features/outbox/core/timing'
+import { retryDelay } from '../../utils/retry-delay'
 import { startPhone } from './phone'
 
 const server = useServer({ LOG_LEVEL: 'silent' })

@@ -1,7 +1,8 @@
 import type { Ack, ChatServerEvents } from '@saathi/core/chat/events'
-import { retryDelay } from './backoff'
+import { retryDelay } from '../../../utils/retry-delay'
 import type { Queue } from './queue'
-import type { AppSocket, QueuedMessage, Timing } from './types'
+import type { Timing } from './timing'
+import type { AppSocket, QueuedMessage } from './types'
 
 /** How many messages of one chat may be on their way at once. */
 const WINDOW = 50

@@ -32,5 +32,3 @@ export type QueuedWrite = Entry & {
 
 export type OutboxEntry = QueuedMessage | QueuedWrite
 export type OutboxState = { entries: OutboxEntry[] }
-
-export type Timing = { answerMs: number; firstRetryMs: number; longestRetryMs: number }

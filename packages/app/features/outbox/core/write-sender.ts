@@ -1,7 +1,8 @@
 import { ApiError } from '../../../utils/api-error'
-import { retryDelay } from './backoff'
+import { retryDelay } from '../../../utils/retry-delay'
 import type { Queue } from './queue'
-import type { QueuedWrite, Timing } from './types'
+import type { Timing } from './timing'
+import type { QueuedWrite } from './types'
 
 /** A write that the server keeps failing on must not hold up the rest for ever. */
 const MAX_SERVER_FAULTS = 8
