@@ -1,5 +1,5 @@
 import { onDemand } from '@saathi/app/components/on-demand'
-import { Provider } from '@saathi/app/provider'
+import { AppProviders } from '@saathi/app/provider'
 import { useSession } from '@saathi/app/stores/session'
 import type { ReactNode } from 'react'
 import { SignedOutNavigator } from './navigators/signed-out'
@@ -17,8 +17,8 @@ function Root(): ReactNode {
 
 export function App(): ReactNode {
   return (
-    <Provider>
+    <AppProviders>
       <Root />
-    </Provider>
+    </AppProviders>
   )
 }

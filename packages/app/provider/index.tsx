@@ -8,7 +8,7 @@ import { usePreferences } from '../stores/preferences'
 import { restoreSession } from '../stores/session'
 import { startI18n } from './i18n/language'
 import { QueryProvider } from './query'
-import { ThemeProvider } from './theme'
+import { ChosenTheme } from './theme'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -28,7 +28,7 @@ function Started({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** The splash stays until the language, the theme and the saved sign-in have been read. */
-export function Provider({ children }: { children: ReactNode }): ReactNode {
+export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const [isReady, setIsReady] = useState(false)
   useEffect(() => {
     void readDevice().then(() => setIsReady(true))
@@ -36,10 +36,10 @@ export function Provider({ children }: { children: ReactNode }): ReactNode {
   if (!isReady) return null
 
   return (
-    <ThemeProvider>
+    <ChosenTheme>
       <QueryProvider>
         <Started>{children}</Started>
       </QueryProvider>
-    </ThemeProvider>
+    </ChosenTheme>
   )
 }

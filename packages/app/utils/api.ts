@@ -4,8 +4,6 @@ import { ApiError, hasErrorCode } from './api-error'
 import { type AnyRequest, type RequestOptions, sendRequest } from './http'
 import { SERVER_URL } from './server-url'
 
-export { ApiError }
-
 type RouteWithoutInput = Route & { params?: undefined; body?: undefined }
 
 /** No request takes this long, unless the phone slept in the middle of it. */

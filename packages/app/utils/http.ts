@@ -17,16 +17,6 @@ export type AnyRequest = RequestOptions & { params?: unknown; query?: unknown; b
 
 export const http = axios.create({ baseURL: `${SERVER_URL}/api` })
 
-/** Several values are separated by commas, and an empty list is left out. */
-function toQueryParams(query: unknown): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries(query ?? {}).map(([name, value]) => [
-      name,
-      Array.isArray(value) ? value.join(',') || undefined : value,
-    ]),
-  )
-}
-
 /** An answer that is not in the server's own form came from a proxy or a Wi-Fi sign-in page. */
 function toApiError(response: AxiosResponse | undefined): ApiError {
   if (!response) return new ApiError('no_answer')
@@ -46,7 +36,7 @@ export async function sendRequest<R extends Route>(
     .request({
       method: route.method,
       url: fillPath(route, params),
-      params: toQueryParams(query),
+      params: query,
       data: formData ?? body,
       headers: {
         Authorization: accessToken && `Bearer ${accessToken}`,

@@ -100,7 +100,7 @@ export const detailScreens: Record<DetailName, LinkedScreen & { tab: TabName }> 
     path: 'groups/:groupId',
     tab: 'Groups',
     component: onDemand(
-      async () => (await import('@saathi/app/features/groups/group-screen')).GroupScreen,
+      async () => (await import('@saathi/app/features/groups/group-screen')).GroupDetailsScreen,
     ),
   },
   Resources: {

@@ -31,10 +31,6 @@ export function useConnections(state?: ConnectionState): UseQueryResult<Connecti
   })
 }
 
-export function useBuddies(): UseQueryResult<Connection[]> {
-  return useConnections('accepted')
-}
-
 /** How many requests still need this user's answer. */
 export function useIncomingCount(): number {
   const { data: requests = [] } = useConnections('pending')

@@ -47,7 +47,7 @@ function GroupView({ group }: { group: Group }): ReactNode {
   )
 }
 
-export function GroupScreen(): ReactNode {
+export function GroupDetailsScreen(): ReactNode {
   const { t } = useTranslation()
   const query = useGroup(useParams<'Group'>().groupId)
   return (

@@ -1,6 +1,7 @@
 import { putPhotoRoute } from '@saathi/core/photos/routes'
 import type { User } from '@saathi/core/profiles/schemas'
-import { ApiError, callApi } from '../../utils/api'
+import { callApi } from '../../utils/api'
+import { ApiError } from '../../utils/api-error'
 import { toFormFile } from './photo-file'
 
 /** What the photo field holds. It is plain data, so a draft of it can be saved. */

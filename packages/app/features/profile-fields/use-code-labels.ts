@@ -1,8 +1,6 @@
 import { useLanguage } from '../../provider/i18n/language'
 import { type CodeLabels, codeLabelsIn } from './code-labels'
 
-export { codeLabelsIn }
-
 /** The words for stored codes, in the reader's language. */
 export function useCodeLabels(): CodeLabels {
   return codeLabelsIn(useLanguage())

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useLanguage } from '../i18n/language'
 import { useThemeName } from './use-theme-name'
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+export function ChosenTheme({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const theme = useThemeName()
   const labels = {

@@ -9,4 +9,3 @@ export const blockSchema = z.object({
   person: personSchema,
   createdAt: instantSchema,
 })
-export type Block = z.infer<typeof blockSchema>

@@ -34,4 +34,3 @@ export const pastRequestSchema = z.object({
   person: personSchema,
   createdAt: instantSchema,
 })
-export type PastRequest = z.infer<typeof pastRequestSchema>

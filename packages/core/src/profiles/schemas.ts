@@ -42,7 +42,6 @@ export const newUserSchema = z.object({
   talkPreferences: talkPreferencesSchema.optional(),
   language: languageSchema,
 })
-export type NewUser = z.output<typeof newUserSchema>
 
 export const userChangeSchema = newUserSchema
   .extend({ paused: z.boolean(), photoDescription: photoDescriptionSchema })

@@ -38,6 +38,3 @@ export type ServerListeners = { [E in keyof ServerEvents]: (payload: ServerEvent
 export type ClientListeners = {
   [E in ClientEventName]: (payload: z.input<(typeof clientEvents)[E]>) => void
 }
-
-/** A refused handshake's error message: `unauthorized`, `suspended`, `unavailable` and so on. */
-export type HandshakeError = ErrorCode

@@ -33,7 +33,6 @@ export const newWardSchema = z.object({
 export type NewWard = z.output<typeof newWardSchema>
 
 export const wardChangeSchema = newWardSchema.omit({ clientId: true }).partial()
-export type WardChange = z.output<typeof wardChangeSchema>
 
 /** A ward's profile as their caregiver gets it, private disabilities included. */
 export const wardSchema = profileSchema.extend({
