@@ -44,7 +44,6 @@ catalog:
   "@types/smtp-server": ^3.5.13
   "@types/split2": ^4.2.3
   "@types/which": ^3.0.4
-  autocannon: ^9.0.0
   axios: ^1.23.0
   close-with-grace: ^2.5.0
   commander: ^14.0.3
