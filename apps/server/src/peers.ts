@@ -4,7 +4,7 @@ import { createPool } from '@saathi/db/postgres'
 import { createAdapter } from '@socket.io/postgres-adapter'
 import type { Logger } from 'pino'
 
-export type Peers = {
+type Peers = {
   adapter: AdapterFactory
   /** Called when this process hears the others again, after a gap in which it missed events. */
   onRejoin: (listener: () => void) => void

@@ -6,7 +6,7 @@ import type { DatabaseLocation } from '@saathi/db/open'
 import { OperatorError } from '@saathi/db/types'
 import { z } from 'zod'
 
-export type Environment = Record<string, string | undefined>
+type Environment = Record<string, string | undefined>
 
 export type ServerSettings = Settings &
   DatabaseLocation & {

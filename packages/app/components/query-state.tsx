@@ -9,7 +9,7 @@ import { ApiError, isRefusal } from '../utils/api-error'
 import { LoadFailure } from './load-failure'
 
 /** The part of a query's result that is needed here. An infinite query's fits too. */
-export type QueryLike<Data> = {
+type QueryLike<Data> = {
   data: Data | undefined
   error: unknown
   isFetching: boolean

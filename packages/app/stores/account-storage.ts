@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand'
 import { createJSONStorage, type PersistOptions, persist } from 'zustand/middleware'
 
-export type AccountStorage = {
+type AccountStorage = {
   getItem(name: string): Promise<string | null>
   setItem(name: string, value: string): Promise<void>
   removeItem(name: string): Promise<void>

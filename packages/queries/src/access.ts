@@ -49,7 +49,7 @@ export function areBuddies(userId: IdSource, otherId: IdSource): SQL<boolean> {
         or k.from_user_id = ${otherId} and k.to_user_id = ${userId}))`)
 }
 
-export function shareGroup(userId: IdSource, otherId: IdSource): SQL<boolean> {
+function shareGroup(userId: IdSource, otherId: IdSource): SQL<boolean> {
   return condition(sql`exists (
     select from channel_members mine
     join groups g on g.channel_id = mine.channel_id
@@ -57,7 +57,7 @@ export function shareGroup(userId: IdSource, otherId: IdSource): SQL<boolean> {
     where mine.user_id = ${userId} and theirs.user_id = ${otherId})`)
 }
 
-export function shareCountry(userId: IdSource, otherId: IdSource): SQL<boolean> {
+function shareCountry(userId: IdSource, otherId: IdSource): SQL<boolean> {
   return condition(sql`
     (select u.country from users u where u.id = ${userId})
     = (select u.country from users u where u.id = ${otherId})`)

@@ -9,7 +9,7 @@ import { type Db, only } from './db'
 import { readPage } from './paging'
 
 export type ConnectionRow = typeof connections.$inferSelect
-export type Sides = Pick<ConnectionRow, 'fromUserId' | 'fromProfileId' | 'toUserId' | 'toProfileId'>
+type Sides = Pick<ConnectionRow, 'fromUserId' | 'fromProfileId' | 'toUserId' | 'toProfileId'>
 
 const { fromUserId, toUserId, fromProfileId, toProfileId, state, changedAt } = connections
 

@@ -6,7 +6,7 @@ import type { Db } from './db'
 
 export type MessageRow = typeof messages.$inferSelect
 
-export type MessageRange = { after?: number; before?: number; limit: number }
+type MessageRange = { after?: number; before?: number; limit: number }
 
 /**
  * Which of `messages` the surrounding query's member of a channel may read: those from when they

@@ -7,8 +7,8 @@ import type { AccountRow } from './accounts'
 import { type Db, isAnyOf, oncePerHandle, only } from './db'
 import type { UserRow } from './users'
 
-export type GrantRow = typeof grants.$inferSelect
-export type Bearer = { grant: GrantRow; account: AccountRow; user: UserRow | null }
+type GrantRow = typeof grants.$inferSelect
+type Bearer = { grant: GrantRow; account: AccountRow; user: UserRow | null }
 
 export async function insertSession(db: Db, accountId: string): Promise<string> {
   return only(await db.insert(sessions).values({ accountId }).returning({ id: sessions.id })).id
@@ -20,7 +20,9 @@ export async function insertGrant(db: Db, grant: typeof grants.$inferInsert): Pr
 
 type Token = 'accessHash' | 'refreshHash'
 
-const selectBearerBy = (token: Token) =>
+type BearerQuery = { execute: (values: { hash: string }) => Promise<Bearer[]> }
+
+const selectBearerBy = (token: Token): ((db: Db) => BearerQuery) =>
   oncePerHandle((db) =>
     db
       .select({ grant: grants, account: accounts, user: users })

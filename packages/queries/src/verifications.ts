@@ -15,7 +15,7 @@ const verification = {
   calleeConfirmed,
 }
 
-export type Verification = Pick<CallRow, keyof typeof verification>
+type Verification = Pick<CallRow, keyof typeof verification>
 
 export function listVerifications(db: Db, userId: string): Promise<Verification[]> {
   return db

@@ -5,7 +5,7 @@ import { YStack } from './stacks'
 import { Text } from './text'
 import { webProps } from './web-props'
 
-export type FieldProps = Omit<InputProps, 'isInvalid' | 'isPill'> & {
+type FieldProps = Omit<InputProps, 'isInvalid' | 'isPill'> & {
   hint?: string
   error?: string
 }

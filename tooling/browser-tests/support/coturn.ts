@@ -14,7 +14,7 @@ const SHIPPED_CONFIG = fileURLToPath(new URL('../../../deploy/turnserver.conf', 
 /** Both browsers are on this machine, to which the shipped configuration does not relay. */
 export const RELAY_TO_LOOPBACK = ['--allow-loopback-peers', '--allowed-peer-ip=127.0.0.1']
 
-export type Coturn = { port: number; secret: string; stop: () => Promise<void> }
+type Coturn = { port: number; secret: string; stop: () => Promise<void> }
 
 /** coturn with the shipped configuration, listening and relaying on 127.0.0.1 alone. */
 export async function startCoturn(flags: string[] = []): Promise<Coturn> {

@@ -9,7 +9,7 @@ const READER_FILE = createRequire(import.meta.url).resolve(
 )
 const MOST_SWIPES = 300
 
-export type ScreenReader = {
+type ScreenReader = {
   /** A swipe forward. Gives what is spoken, such as "button, Sign in". */
   next: () => Promise<string>
   previous: () => Promise<string>

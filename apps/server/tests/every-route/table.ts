@@ -5,7 +5,7 @@ import { photoForm } from './world'
 
 export const OUTSIDERS = ['nobody', 'halfOnboarded', 'suspended', 'stranger', 'blocked', 'abroad']
 
-export type Row = {
+type Row = {
   /** What each of the outsiders gets, in their order. */
   statuses: number[]
   /** Someone with the right to make this call, and what they get: proof that the call is sound. */

@@ -6,8 +6,8 @@ import { startPostgres } from '../support/postgres'
 import { type ServerProcess, spawnServer } from '../support/process'
 import { type Chatter, startChatter, type Tally } from './chatter'
 
-export type Plan = { pairs: number; kills: number; otherFaultsEvery: number }
-export type Outcome = Tally & { acknowledged: number; faults: string[] }
+type Plan = { pairs: number; kills: number; otherFaultsEvery: number }
+type Outcome = Tally & { acknowledged: number; faults: string[] }
 
 const RECOVERY_LIMIT_MS = 60_000
 const OUTAGE_MS = 1500

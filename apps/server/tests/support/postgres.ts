@@ -5,7 +5,7 @@ import { delimiter, join } from 'node:path'
 import { promisify } from 'node:util'
 import { freePort } from './ports'
 
-export type Cluster = {
+type Cluster = {
   url: string
   start: () => Promise<unknown>
   /** Stops it as a crash would. */

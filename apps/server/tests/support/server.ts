@@ -9,7 +9,7 @@ import { type Env, testEnvironment } from './environment'
 import { startMailbox } from './mailbox'
 import { join, type Site, signIn, type TestPerson } from './people'
 
-export type TestServer = Site &
+type TestServer = Site &
   RunningServer & {
     env: Env
     db: Db

@@ -16,8 +16,8 @@ import type { Services } from '../context'
 import { Refusal, rateLimited } from '../refusal'
 import { hashSecret } from './secrets'
 
-export const CODES_PER_HOUR = { email: 5, networkHash: 1000 }
-export const WRONG_TRIES = 5
+const CODES_PER_HOUR = { email: 5, networkHash: 1000 }
+const WRONG_TRIES = 5
 
 const hashCode = (email: string, code: string): string => hashSecret(`${email} ${code}`)
 

@@ -20,7 +20,7 @@ import { isTextOnly, loadParties, type Parties, toCallInfo } from './present'
 import { isGoingOn, refuse, sideOfUser } from './rules'
 
 /** How often one person may ring another without an answer. */
-export const UNANSWERED = { most: 5, minutes: 10 }
+const UNANSWERED = { most: 5, minutes: 10 }
 
 type Invite = { channelId: string; kind: CallKind; camera: boolean }
 

@@ -4,7 +4,7 @@ import { subSeconds } from 'date-fns'
 import { Refusal } from '../refusal'
 
 /** A side that no server has held for this long was on a server that is gone. */
-export const UNSEEN_SECONDS = 30
+const UNSEEN_SECONDS = 30
 
 export const SIDES: Side[] = ['caller', 'callee']
 export const OTHER_SIDE = { caller: 'callee', callee: 'caller' } as const

@@ -10,7 +10,7 @@ const MAX_BATCH = 500
 const TIME_LIMIT = { milliseconds: 30_000, message: new Refusal('unavailable') }
 
 export type CommitResult = (StoreResult & { createdAt: string }) | { outcome: 'failed' }
-export type Commit = (message: NewMessage) => Promise<CommitResult>
+type Commit = (message: NewMessage) => Promise<CommitResult>
 
 type Waiting = { message: NewMessage; settle: (result: CommitResult) => void }
 

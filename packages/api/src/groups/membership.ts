@@ -2,7 +2,7 @@ import type { Db } from '@saathi/queries/db'
 import { type GroupRow, listMemberIds } from '@saathi/queries/groups'
 import { Refusal } from '../refusal'
 
-export type Membership = { group: GroupRow; memberIds: string[] }
+type Membership = { group: GroupRow; memberIds: string[] }
 
 /** To anyone who is not in it, a group does not exist. */
 export async function requireMembership(

@@ -6,7 +6,7 @@ import { authenticate, type Caller, type Viewer } from '../auth/authenticate'
 import type { Services } from '../context'
 
 /** Calls a minute to one route: by one account, and by one network, which a whole town may share. */
-export const CALLS_PER_MINUTE = { account: 600, network: 6000 }
+const CALLS_PER_MINUTE = { account: 600, network: 6000 }
 
 type Identity<R extends Route> = R extends { access: 'public' }
   ? unknown

@@ -12,7 +12,7 @@ import { parseJsonBodies, validatorCompiler } from './input'
 import { replyWithError } from './reply-with-error'
 import { serveWebApp } from './web-app'
 
-export const BODY_LIMIT_BYTES = 64 * 1024
+const BODY_LIMIT_BYTES = 64 * 1024
 /** Long enough for the largest photo on a poor network. */
 const REQUEST_TIMEOUT_MS = 120_000
 

@@ -5,7 +5,7 @@ import { MAX_PHOTO_PIXELS } from '@saathi/core/photos/limits'
 
 const DECODE_TIMEOUT_MS = 60_000
 
-export type Pixels = { width: number; height: number; data: Uint8ClampedArray }
+type Pixels = { width: number; height: number; data: Uint8ClampedArray }
 
 // Text, so that it needs no file of its own beside a bundled server. It checks the size again,
 // because a file can hold other pictures than the one whose header was read.

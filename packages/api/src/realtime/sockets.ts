@@ -14,7 +14,7 @@ import { Refusal } from '../refusal'
 import { type Delivery, sessionRoom, userRoom } from './hub'
 
 /** A larger frame closes the socket. */
-export const FRAME_LIMIT_BYTES = 256 * 1024
+const FRAME_LIMIT_BYTES = 256 * 1024
 /** Call signals are passed on unread, and writing out a deeply nested one would overflow the stack. */
 const NESTING_LIMIT = 16
 const GOODBYE_MS = 1000

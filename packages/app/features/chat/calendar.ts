@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000
+import { millisecondsInDay } from 'date-fns/constants'
 
 export type CalendarSettings = { locale: string; timeZone?: string; is24Hour?: boolean; now: Date }
 
@@ -20,7 +20,7 @@ export function createCalendar({ locale, timeZone, is24Hour, now }: CalendarSett
   const numericDate = format('en-US', { year: 'numeric', month: 'numeric', day: 'numeric' })
   function dayNumber(instant: string): number {
     const [month = 1, day = 1, year = 0] = numericDate(instant).split('/').map(Number)
-    return Date.UTC(year, month - 1, day) / DAY_MS
+    return Date.UTC(year, month - 1, day) / millisecondsInDay
   }
   const today = dayNumber(now.toISOString())
 

@@ -12,7 +12,7 @@ export type DraftWard = { clientId: string; form: WardDraft }
 
 const { shape } = newUserSchema
 
-export function isWardFinished({ form }: DraftWard): boolean {
+function isWardFinished({ form }: DraftWard): boolean {
   return wardFormSchema.safeParse(form).success
 }
 

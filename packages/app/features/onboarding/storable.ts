@@ -6,7 +6,7 @@ import type { Step } from './steps'
 
 export type Progress = { step: Step; draft: Draft }
 
-export type ProgressFilter = {
+type ProgressFilter = {
   /** What may be written to the device: null erases what is there. */
   storable: (progress: Progress) => Progress | null
   /** The server found this draft's birth date too recent, as it can when a clock is wrong. */

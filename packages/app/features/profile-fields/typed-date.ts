@@ -9,7 +9,7 @@ export type TypedDate = { day: string; month: string; year: string }
 export type DatePart = keyof TypedDate
 
 /** `date` and `age` are there for any day that exists, also one that the age rule refuses. */
-export type BirthDateReading =
+type BirthDateReading =
   | { date: CalendarDate; age: number; problem?: undefined }
   | { date?: CalendarDate; age?: number; problem: string }
 
@@ -42,7 +42,7 @@ export function readMonth(text: string): number | undefined {
   return months?.length === 1 ? months[0] : undefined
 }
 
-export function monthName(month: number, language: Language): string {
+function monthName(month: number, language: Language): string {
   return MONTHS[month - 1]?.[language] ?? ''
 }
 

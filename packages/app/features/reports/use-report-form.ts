@@ -8,7 +8,7 @@ import { newId } from '../../utils/new-id'
 import { rememberReported } from '../blocks/store'
 import { queueWrite } from '../outbox/writes'
 
-export type Reporting = {
+type Reporting = {
   form: UseFormReturn<ReportForm>
   send: UseMutationResult<{ isQueued: boolean }, Error, ReportForm>
 }

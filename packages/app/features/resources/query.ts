@@ -1,5 +1,6 @@
 import { listResourcesRoute } from '@saathi/core/resources/routes'
 import { queryOptions } from '@tanstack/react-query'
+import { millisecondsInDay } from 'date-fns/constants'
 import { queryClient } from '../../provider/query/client'
 import { callApi } from '../../utils/api'
 
@@ -7,7 +8,7 @@ import { callApi } from '../../utils/api'
 export const resourcesQuery = queryOptions({
   queryKey: ['resources'],
   queryFn: async ({ signal }) => (await callApi(listResourcesRoute, { signal })).items,
-  staleTime: 24 * 60 * 60 * 1000,
+  staleTime: millisecondsInDay,
 })
 
 /** Someone who first opens Resources with no network still finds them there. */

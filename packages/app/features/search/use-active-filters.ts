@@ -11,7 +11,7 @@ import { useCodeLabels } from '../profile-fields/use-code-labels'
 import { useDistanceWords } from './use-distance-words'
 import type { Searcher } from './use-searcher'
 
-export type ActiveFilter = { key: string; label: string; without: Filters }
+type ActiveFilter = { key: string; label: string; without: Filters }
 
 type ListName = Exclude<FilterName, 'age'>
 

@@ -6,7 +6,7 @@ import { type UseFormReturn, useForm } from 'react-hook-form'
 import { toWardDraft, type WardDraft, type WardValues, wardFormSchema } from './ward-draft'
 import { WardFields } from './ward-fields'
 
-export type WardFormState = UseFormReturn<WardDraft, unknown, WardValues>
+type WardFormState = UseFormReturn<WardDraft, unknown, WardValues>
 
 export function useWardForm(defaultValues: WardDraft): WardFormState {
   return useForm<WardDraft, unknown, WardValues>({

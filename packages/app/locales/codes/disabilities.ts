@@ -13,7 +13,7 @@ export const DISABILITY_GROUPS = {
   other: { en: 'Something else', hi: 'कुछ और' },
 } satisfies Record<string, Label>
 
-export type DisabilityGroup = keyof typeof DISABILITY_GROUPS
+type DisabilityGroup = keyof typeof DISABILITY_GROUPS
 
 export const DISABILITY_ENTRIES: Record<Disability, Entry<DisabilityGroup>> = {
   blind: {

@@ -12,7 +12,7 @@ export const INTEREST_GROUPS = {
   community: { en: 'Community', hi: 'समाज' },
 } satisfies Record<string, Label>
 
-export type InterestGroup = keyof typeof INTEREST_GROUPS
+type InterestGroup = keyof typeof INTEREST_GROUPS
 
 export const INTEREST_ENTRIES: Record<Interest, Entry<InterestGroup>> = {
   music: { group: 'arts', en: 'Music', hi: 'संगीत', also: 'songs|गाने|sangeet|gaane' },

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net'
 
-export type Direction = 'up' | 'down'
+type Direction = 'up' | 'down'
 
 /** One phone's path to the server on loopback, which can stall and break as a poor network does. */
 export async function startNetwork(serverUrl: string) {

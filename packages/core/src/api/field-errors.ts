@@ -2,7 +2,7 @@ import { z } from 'zod'
 import type { FieldErrors } from './errors'
 
 /** The codes of zod's own issues. A schema gives a more exact cause as its message. */
-export type GeneralFieldCode =
+type GeneralFieldCode =
   | 'required'
   | 'invalid'
   | 'unknown_value'

@@ -4,7 +4,7 @@ import { personSchema } from '../people/schemas'
 import { INTERESTS, TALK_PREFERENCES } from '../profiles/codes'
 import { textSchema } from '../text/schemas'
 
-export const MESSAGE_LENGTH = { min: 1, max: 4000 }
+const MESSAGE_LENGTH = { min: 1, max: 4000 }
 export const MESSAGE_KINDS = ['text', 'missed_call'] as const
 export const CHANNEL_KINDS = ['direct', 'group'] as const
 

@@ -13,7 +13,7 @@ export type Answer = (typeof ANSWERS)[number]
  * - `not_yours`: only the other side can do that.
  * - `too_late`: it was answered or taken back in the meantime.
  */
-export type Verdict = 'change' | 'keep' | 'not_yours' | 'too_late'
+type Verdict = 'change' | 'keep' | 'not_yours' | 'too_late'
 
 export function judgeAnswer(state: ConnectionState, direction: Direction, answer: Answer): Verdict {
   const isOver = state === 'declined' || state === 'cancelled'

@@ -10,7 +10,7 @@ import {
 } from '../reports/schemas'
 import { MODERATION_ACTIONS } from './rules'
 
-export const actionSchema = z.object({
+const actionSchema = z.object({
   id: z.string(),
   action: z.enum(MODERATION_ACTIONS),
   moderator: personSchema,

@@ -23,7 +23,7 @@ export function ageOn(birthDate: CalendarDate, today: CalendarDate): number {
   return today.slice(5) < birthDate.slice(5) ? years - 1 : years
 }
 
-export type BirthDateProblem = 'no_such_date' | 'future_date' | 'too_old' | 'underage'
+type BirthDateProblem = 'no_such_date' | 'future_date' | 'too_old' | 'underage'
 
 function isCalendarDate(text: string): boolean {
   return /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text))

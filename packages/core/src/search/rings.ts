@@ -45,7 +45,7 @@ export function discAround(latCell: number, km: number): Disc {
 }
 
 /** A run of longitudes in one strip, both ends included. */
-export type Span = { strip: number; west: number; east: number }
+type Span = { strip: number; west: number; east: number }
 
 /** A run that crosses the antimeridian is two. */
 function wrapped(strip: number, west: number, east: number): Span[] {

@@ -60,7 +60,7 @@ export const searchQuerySchema = ageRangeSchema.safeExtend({
   cursor: z.string().max(200).optional(),
   limit: wholeNumber(1, PAGE_SIZE.max),
 })
-export type SearchQuery = z.input<typeof searchQuerySchema>
+type SearchQuery = z.input<typeof searchQuerySchema>
 
 export function toSearchQuery(filters: Filters): SearchQuery {
   const list = (codes: string[]): string | undefined => codes.join(',') || undefined

@@ -1,11 +1,20 @@
 import { CALL_KINDS, CALL_STATES, END_REASONS } from '@saathi/core/calls/schemas'
+import type { HasDefault, NotNull } from 'drizzle-orm'
 import { sql } from 'drizzle-orm'
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  index,
+  type PgBooleanBuilderInitial,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { channels } from './channels'
 import { createdAt, instant } from './columns'
 import { users } from './users'
 
-const flag = () => boolean().notNull().default(false)
+const flag = (): HasDefault<NotNull<PgBooleanBuilderInitial<''>>> =>
+  boolean().notNull().default(false)
 
 /** Calls under way, and past ones for a day. A video call that connected stays, as a verification. */
 export const calls = pgTable(

@@ -1,9 +1,12 @@
-import { customType, timestamp } from 'drizzle-orm/pg-core'
+import type { HasDefault, HasRuntimeDefault, NotNull } from 'drizzle-orm'
+import { customType, type PgTimestampBuilderInitial, timestamp } from 'drizzle-orm/pg-core'
 
-export const instant = () => timestamp({ withTimezone: true, precision: 3 })
+type Instant = PgTimestampBuilderInitial<''>
+
+export const instant = (): Instant => timestamp({ withTimezone: true, precision: 3 })
 
 /** Stamped by the server's clock, as every other time is. */
-export const createdAt = () =>
+export const createdAt = (): HasRuntimeDefault<HasDefault<NotNull<Instant>>> =>
   instant()
     .notNull()
     .$defaultFn(() => new Date())

@@ -14,7 +14,7 @@ export type Searcher = Cell & {
 }
 
 /** For each filter in use, the positions of which a match has at least one. */
-export type Wanted = Partial<Record<keyof typeof FIELDS, number[]>>
+type Wanted = Partial<Record<keyof typeof FIELDS, number[]>>
 
 export function wantedBy(searcher: Searcher, filters: Filters): Wanted {
   const { interests, gender, role, lookingFor } = filters
@@ -33,7 +33,7 @@ export function wantedBy(searcher: Searcher, filters: Filters): Wanted {
 }
 
 /** The filters as `search_rings` takes them. */
-export type Conditions = {
+type Conditions = {
   ownInterests: bigint
   anyInterest: bigint
   anyTrait: bigint

@@ -16,7 +16,7 @@ const UNLISTED_SHARE = 0.45
 export type RingSize = { rows: number; spans: number }
 export type RingPlan = { depth: number; likelyShared: number; likelyMatches: number }
 
-export type Plan = {
+type Plan = {
   /** The lists of the searcher's interests, rarest first. */
   ownLists: number[]
   /** The fewest rows that hold every match. */

@@ -4,7 +4,7 @@ import { noticeOfEnd, noticeOfRefusal } from './notices'
 import { type CallServices, type CallSession, createCallSession } from './session'
 import type { ActiveCall } from './types'
 
-export type CallEngine = {
+type CallEngine = {
   dial: (call: Pick<CallInfo, 'channelId' | 'kind' | 'person'>) => Promise<void>
   accept: () => Promise<void>
   /** Cancels, declines or hangs up. */

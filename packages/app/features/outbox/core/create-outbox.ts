@@ -9,7 +9,7 @@ import type { RecordStorage } from './saved-records'
 import type { OutboxState } from './types'
 import { createWriteSender, type WriteSender, type WriteSenderOptions } from './write-sender'
 
-export type OutboxOptions = MessageSenderOptions &
+type OutboxOptions = MessageSenderOptions &
   WriteSenderOptions & { store: StoreApi<OutboxState>; storage: RecordStorage }
 
 export type Outbox = {

@@ -5,7 +5,7 @@ export type RecordStorage = {
   listNames(): Promise<string[]>
 }
 
-export type SavedRecords<Value> = {
+type SavedRecords<Value> = {
   readAll(): Promise<Map<string, Value>>
   has(id: string): Promise<boolean>
   write(id: string, value: Value): Promise<void>

@@ -27,7 +27,7 @@ const CHATS_LOADED_AHEAD = 10
 
 export type IncomingMessage = { message: Message; channel: Channel; sender: Person }
 
-export type ChatsOptions = {
+type ChatsOptions = {
   userId: string
   queryClient: QueryClient
   socket: AppSocket
@@ -40,7 +40,7 @@ export type ChatsOptions = {
   onIncoming(incoming: IncomingMessage): void
 }
 
-export type Chats = {
+type Chats = {
   list: LiveQuery<Channel[]>
   historyOf(channelId: string): LiveQuery<History>
   loadOlder(channelId: string): Promise<void>

@@ -7,7 +7,7 @@ const MOST_SHOWN = 1000
 export type FetchPage = (query: { before?: number; limit?: number }) => Promise<MessagePage>
 
 /** Asked again after each page, because the chat may be opened or scrolled meanwhile. */
-export type Wanted = () => { oldestSeq: number; isShown: boolean }
+type Wanted = () => { oldestSeq: number; isShown: boolean }
 
 /**
  * Loads from the newest message backwards. Loading what is already held, and not only what is
