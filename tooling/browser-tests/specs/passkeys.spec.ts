@@ -1,21 +1,7 @@
 import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { screenshot, title } from '../support/page'
-import { signInByCode, signOutFromSettings } from '../support/sign-in'
-
-async function addAuthenticator(page) {
-  const devtools = await page.context().newCDPSession(page)
-  await devtools.send('WebAuthn.enable')
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  })
-}
+import { addAuthenticator, signInByCode, signOutFromSettings } from '../support/sign-in'
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
 

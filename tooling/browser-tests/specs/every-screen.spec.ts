@@ -1,0 +1,47 @@
+import { readdirSync, readFileSync } from 'node:fs'
+import { LANGUAGES } from '@saathi/core/languages'
+import { test as base, expect } from '../support/fixtures'
+import { finding } from '../tours/finding'
+import { createGuide } from '../tours/guide'
+import { joining } from '../tours/joining'
+import { managing, ownProfile } from '../tours/managing'
+import { talking } from '../tours/talking'
+import { buildWorld, type World } from '../tours/world'
+
+const GROUPS = { joining, finding, talking, 'own profile': ownProfile, managing }
+
+// The navigators cannot be loaded outside the app, so their tables are read as text.
+const NAVIGATORS = new URL('../../../apps/expo/src/navigators/', import.meta.url)
+const PATHS = Object.fromEntries(
+  readdirSync(NAVIGATORS)
+    .map((file) => readFileSync(new URL(file, NAVIGATORS), 'utf8'))
+    .flatMap((source) => [...source.matchAll(/(\w+): {\s+path: '(.*?)'/g)])
+    .map(([, screen, path]) => [screen, path]),
+)
+
+const test = base.extend<object, { world: World }>({
+  world: [
+    async ({ server }, use) => use(await buildWorld(server)),
+    { scope: 'worker', timeout: 120_000 },
+  ],
+})
+
+test.describe.configure({ mode: 'parallel', timeout: 400_000 })
+
+test('every screen of the navigators has a tour', () => {
+  const toured = Object.values(GROUPS).flatMap(Object.keys)
+  expect(toured.sort()).toEqual(Object.keys(PATHS).sort())
+})
+
+for (const language of LANGUAGES) {
+  for (const [group, tours] of Object.entries(GROUPS)) {
+    test(`every state is accessible: ${group}, ${language}`, async ({ server, world, openApp }) => {
+      const setting = { language, server, world, openApp, apps: new Map() }
+      for (const [screen, tour] of Object.entries(tours)) {
+        await test.step(screen, () =>
+          tour(createGuide({ ...setting, screen, path: PATHS[screen] })),
+        )
+      }
+    })
+  }
+}

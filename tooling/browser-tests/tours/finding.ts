@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto'
+import { block } from '../../../apps/server/tests/support/safety'
+import { cards } from '../support/search'
+import type { Tours } from './guide'
+import { TYPED } from './world'
+
+export const finding: Tours = {
+  async Discover({ open, check, sheet, offline, failing, press, button, text, words, world }) {
+    const { search, navigation } = words
+    const page = await open(world.me)
+    await check('full', cards(page).first())
+    await sheet('filters', button(search.filters), async () => {
+      const age = page.getByRole('textbox', { name: search.age.from })
+      await age.fill('7')
+      await press(search.apply)
+      await check('filters error', page.getByRole('alert'))
+      await age.clear()
+    })
+    await sheet('menu', button(navigation.menu))
+    await offline()
+    const fathers = await open(world.father)
+    await fathers.getByRole('radio', { name: TYPED.ward }).click()
+    await check('for a ward', cards(fathers).first())
+    await open(world.newcomer)
+    await check('empty', text(search.empty.title))
+    await failing()
+  },
+
+  async Profile({ open, check, sheet, offline, failing, press, button, text, words, ...guide }) {
+    const { connections, safety, reports, profiles, outbox } = words
+    const { world, server } = guide
+    const buddy = { name: TYPED.buddy }
+    await open(world.me, { profileId: world.buddy.id })
+    await check('buddy', button(connections.messageName, buddy))
+    await sheet('end friendship', button(connections.endName, buddy))
+    await sheet('block', button(safety.blockName, buddy))
+    await open(world.me, { profileId: world.asker.id })
+    await check('asking', button(connections.answerName.accepted, { name: TYPED.long }))
+    await open(world.me, { profileId: world.ward.id })
+    await check('ward', text(profiles.badge.managed))
+    await open(world.me, { profileId: randomUUID() })
+    await check('gone', text(profiles.gone))
+
+    const other = await server.join()
+    const page = await open(world.me, { profileId: other.id })
+    await check('stranger', button(connections.send))
+    await sheet('report', button(safety.reportName, { name: TYPED.other }), async () => {
+      await press(reports.send)
+      await check('report error', text(reports.chooseReason))
+      await page.getByRole('radio', { name: reports.reason.asking_for_money }).click()
+      await press(reports.send)
+      await check('reported', text(reports.sentNext))
+    })
+    await offline(async () => {
+      await press(connections.send)
+      await block(other, world.me)
+      return text(connections.requestQueued)
+    })
+    await check('refused later', button(outbox.understood))
+    await press(outbox.understood)
+    await failing({ profileId: world.buddy.id })
+  },
+
+  async Requests({ open, check, offline, failing, press, row, text, words, world }) {
+    const { connections } = words
+    await open(world.me)
+    await check('full', row(TYPED.long))
+    await press(connections.past.title)
+    await check('earlier', text(connections.past.hint))
+    await offline()
+    await open(world.newcomer)
+    await check('empty', text(connections.empty))
+    await failing()
+  },
+
+  async Groups({ open, check, offline, failing, row, text, words, world }) {
+    await open(world.me)
+    await check('full', row(TYPED.group))
+    await offline()
+    await open(world.newcomer)
+    await check('empty', text(words.groups.empty))
+    await failing()
+  },
+
+  async NewGroup({ open, check, press, button, words: { groups }, world }) {
+    const page = await open(world.me)
+    await check('empty', button(groups.create))
+    await press(groups.create)
+    await check('error', page.getByRole('alert'))
+  },
+
+  async Group({ open, check, sheet, failing, button, row, words: { groups }, world }) {
+    await open(world.me, { groupId: world.group.id })
+    await check('full', button(groups.openChat))
+    await sheet('invite', button(groups.inviteBuddies))
+    await sheet('member', row(TYPED.buddy), () => sheet('remove', button(groups.remove)))
+    await sheet('leave', button(groups.leave))
+    await failing({ groupId: world.group.id })
+  },
+}

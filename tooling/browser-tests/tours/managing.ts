@@ -1,0 +1,103 @@
+import { ok } from '../../../apps/server/tests/support/client'
+import { itemsOf, report } from '../../../apps/server/tests/support/safety'
+import { addAuthenticator } from '../support/sign-in'
+import type { Tours } from './guide'
+import { TYPED } from './world'
+
+export const ownProfile: Tours = {
+  async MyProfile({ open, check, text, world }) {
+    await open(world.me)
+    await check('full', text(TYPED.bio))
+  },
+
+  async EditProfile({ open, check, sheet, press, button, words: { profiles, common }, world }) {
+    for (const part of Object.keys(profiles.edit)) {
+      await open(world.me, { part })
+      await check(part, button(common.save))
+    }
+    const page = await open(world.me, { part: 'name' })
+    await page.getByRole('textbox').fill('')
+    await press(common.save)
+    await check('error', page.getByRole('alert').first())
+    await sheet('leave', button(common.back))
+    await page.getByRole('textbox').fill(TYPED.me)
+  },
+
+  async Wards({ open, check, row, text, words: { wards }, world }) {
+    await open(world.father)
+    await check('full', row(TYPED.ward))
+    await open(world.me)
+    await check('empty', text(wards.notCaregiver))
+  },
+
+  async WardForm({ open, check, sheet, button, words: { wards }, world }) {
+    await open(world.father, { wardId: world.ward.id })
+    await check('full', button(wards.remove))
+    await sheet('remove', button(wards.remove))
+    const page = await open(world.father)
+    await page.getByRole('main').getByRole('button').last().click()
+    await check('error', page.getByRole('alert').first())
+  },
+}
+
+export const managing: Tours = {
+  async Settings({ open, check, sheet, button, words: { settings }, world }) {
+    await open(world.me)
+    await check('full', button(settings.signOut))
+    await sheet('sign out', button(settings.signOut))
+  },
+
+  async Blocked({ open, check, sheet, failing, row, text, words: { blocks }, world }) {
+    await open(world.me)
+    await check('full', row('अमित'))
+    await sheet('unblock', row('अमित'))
+    await open(world.newcomer)
+    await check('empty', text(blocks.empty))
+    await failing()
+  },
+
+  async Passkeys({ open, check, sheet, press, button, text, words: { passkeys, common }, world }) {
+    await addAuthenticator(await open(world.me))
+    await check('empty', text(passkeys.none))
+    await press(passkeys.add)
+    await check('full', text(passkeys.added))
+    await sheet('remove', button(passkeys.removeNumber, { number: '1' }), () =>
+      press(common.remove),
+    )
+  },
+
+  async About({ open, check, text, words, world }) {
+    await open(world.me)
+    await check('full', text(words.settings.about.helpTitle))
+  },
+
+  async DeleteAccount({ open, check, sheet, button, words: { deletion }, world }) {
+    await open(world.me)
+    await check('full', button(deletion.delete))
+    await sheet('confirm', button(deletion.delete))
+  },
+
+  async Resources({ open, check, failing, row, words: { resources }, world }) {
+    const page = await open(world.me)
+    const names = (await itemsOf(world.me, '/resources?country=IN')).map(({ name }) => name)
+    await check('full', page.getByRole('link', { name: names[0] }), names)
+    await failing()
+  },
+
+  async Moderation({ open, check, sheet, press, button, text, words, world, server }) {
+    const { moderation } = words
+    const name = TYPED.buddy
+    const page = await open(world.moderator)
+    await check('full', button(moderation.actionName.warned, { name }))
+    await sheet('evidence', button(moderation.evidence.title, { name }))
+    await sheet('suspend', button(moderation.actionName.suspended, { name }))
+    await page.getByRole('radio', { name: moderation.state.dismissed }).click()
+    await check('empty', text(moderation.empty))
+
+    const rude = await server.join()
+    const { id } = await report(world.moderator, rude, { reason: 'harassment' })
+    await ok(world.moderator.patch(`/moderation/reports/${id}`, { state: 'warned' }))
+    await open(rude)
+    await check('warning', button(moderation.warning.acknowledge))
+  },
+}

@@ -1,0 +1,70 @@
+import { ok } from '../../../apps/server/tests/support/client'
+import { befriend } from '../../../apps/server/tests/support/people'
+import { block } from '../../../apps/server/tests/support/safety'
+import { messageBox, send } from '../support/chat'
+import type { Guide, Tours } from './guide'
+import { TYPED } from './world'
+
+async function tourCalls({ open, check, sheet, press, button, text, words, ...guide }: Guide) {
+  const { calls, common } = words
+  const { server } = guide
+  const [caller, callee] = await Promise.all([server.join(), server.join()])
+  const { channelId } = await befriend(caller, callee)
+  const answering = await open(callee, { channelId })
+  await open(caller, { channelId })
+  await press(calls.verify)
+  await check('calling', text(calls.phase.ringing))
+  guide.turnTo(answering)
+  await check('ringing', button(calls.acceptVideo))
+  await press(calls.acceptVideo)
+  await check('in a call', text(calls.phase.live))
+  await sheet('after a call', button(calls.endAndComplain))
+
+  await ok(caller.patch('/users/me', { talkPreferences: ['text_only'] }))
+  await press(calls.voice)
+  await check('call refused', text(calls.notice.text_only))
+  await press(common.close)
+}
+
+export const talking: Tours = {
+  async Chats({ open, check, offline, failing, row, text, words, world }) {
+    await open(world.me)
+    await check('full', row(TYPED.buddy))
+    await offline()
+    await open(world.newcomer)
+    await check('empty', text(words.chat.list.emptyTitle))
+    await failing()
+  },
+
+  async Conversation(guide) {
+    const { open, check, sheet, offline, failing, press, button, row, text, world } = guide
+    const { chat } = guide.words
+    const page = await open(world.me, { channelId: world.channelId })
+    await check('full', text(chat.money.note))
+    await sheet('options', button(chat.options))
+    await sheet('message', row(TYPED.hello))
+    await sheet('phrases', button(chat.composer.phrases))
+    await press(chat.composer.send)
+    await check('nothing to send', text(chat.composer.empty))
+    await messageBox(page).fill('98765 43210')
+    await sheet('contact details', button(chat.composer.send))
+    await messageBox(page).clear()
+    await open(world.me, { channelId: world.group.channelId })
+    await check('group', row(TYPED.hello))
+    await open(world.me, { channelId: world.emptyChannelId })
+    await check('empty', text(chat.start.direct))
+
+    const other = await guide.server.join()
+    await open(world.me, await befriend(world.me, other))
+    await messageBox(page).waitFor()
+    await offline(async () => {
+      await send(page, TYPED.hello)
+      await block(other, world.me)
+      return row(chat.state.queued)
+    })
+    await check('closed', row(chat.state.not_sent))
+    await sheet('not sent', row(chat.state.not_sent))
+    await failing({ channelId: world.channelId })
+    await tourCalls(guide)
+  },
+}
