@@ -10,7 +10,7 @@ export async function findAxeFaults(page: Page): Promise<string[]> {
     // The app has no frames, and this mode saves opening a second page for each run.
     .setLegacyMode()
     .options({
-      rules: { 'color-contrast-enhanced': { enabled: true }, 'color-contrast': { enabled: false } },
+      rules: { 'color-contrast-enhanced': { enabled: true } },
       reporter: 'no-passes',
     })
     .analyze()

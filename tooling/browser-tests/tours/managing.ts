@@ -77,14 +77,14 @@ export const managing: Tours = {
     await sheet('confirm', button(deletion.delete))
   },
 
-  async Resources({ open, check, failing, row, words: { resources }, world }) {
+  async Resources({ open, check, failing, world }) {
     const page = await open(world.me)
     const names = (await itemsOf(world.me, '/resources?country=IN')).map(({ name }) => name)
     await check('full', page.getByRole('link', { name: names[0] }), names)
     await failing()
   },
 
-  async Moderation({ open, check, sheet, press, button, text, words, world, server }) {
+  async Moderation({ open, check, sheet, button, text, words, world, server }) {
     const { moderation } = words
     const name = TYPED.buddy
     const page = await open(world.moderator)
