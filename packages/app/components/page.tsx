@@ -3,6 +3,7 @@ import { Banner } from '@saathi/ui/banner'
 import { IconButton } from '@saathi/ui/icon-button'
 import { Screen, type ScreenProps } from '@saathi/ui/screen'
 import { YStack } from '@saathi/ui/stacks'
+import { useIsShort } from '@saathi/ui/use-text-scale'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import Menu from 'lucide-react-native/icons/menu'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
@@ -37,6 +38,7 @@ export function Page({ onBack, banner, ...props }: PageProps): ReactNode {
   const navigation = useAppNavigation()
   const route = useRoute()
   const isOnline = useIsOnline()
+  const isShort = useIsShort()
   const isFirst = useNavigationState((state) => state.routes[0]?.key === route.key)
   const isTabHome = route.name === TAB_HOME
   const goBack = onBack ?? (isFirst ? undefined : () => navigation.goBack())
@@ -46,7 +48,13 @@ export function Page({ onBack, banner, ...props }: PageProps): ReactNode {
 
   const banners = (
     <YStack gap='xs' paddingBottom='xs'>
-      {!isOnline && <Banner isSilent icon={WifiOff} message={t('common.offline')} />}
+      {!isOnline && (
+        <Banner
+          isSilent
+          icon={WifiOff}
+          message={t(isShort ? 'common.offlineShort' : 'common.offline')}
+        />
+      )}
       {banner}
     </YStack>
   )

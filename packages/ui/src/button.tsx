@@ -15,7 +15,7 @@ export type ButtonVariant = 'main' | 'secondary' | 'quiet' | 'danger'
 
 export type ButtonProps = Pick<
   TouchableProps,
-  'label' | 'onPress' | 'isBusy' | 'isDisabled' | 'isExpanded' | 'ref'
+  'label' | 'onPress' | 'isBusy' | 'isDisabled' | 'isExpanded' | 'isTabStop' | 'ref'
 > & {
   variant?: ButtonVariant
   icon?: IconSource

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Chip } from './chip'
 import { ChoiceRow } from './choice-row'
 import { FieldError } from './field-error'
+import { ARROW_STEPS } from './focus/arrows'
 import { focusOn } from './focus/focus'
 import type { IconSource } from './icon'
 import { Wrap, YStack } from './stacks'
@@ -36,13 +37,6 @@ type ChoicesProps<Value> = GroupProps<Value> & {
   onChoose: (value: Value) => void
 }
 
-const arrowSteps: Record<string, number> = {
-  ArrowDown: 1,
-  ArrowRight: 1,
-  ArrowUp: -1,
-  ArrowLeft: -1,
-}
-
 function Choices<Value>({
   role,
   options,
@@ -62,7 +56,7 @@ function Choices<Value>({
   useImperativeHandle(props.ref, () => ({ focus: () => focus(entry) }))
 
   function moveByArrow(event: KeyboardEvent, from: Choice<Value>): void {
-    const step = arrowSteps[event.key]
+    const step = ARROW_STEPS[event.key]
     const next = step && enabled.at((enabled.indexOf(from) + step) % enabled.length)
     if (!next) return
     event.preventDefault()

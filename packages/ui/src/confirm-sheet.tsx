@@ -5,7 +5,7 @@ import { FieldError } from './field-error'
 import { Sheet, type SheetProps } from './sheet'
 import { Text } from './text'
 
-type ConfirmSheetProps = Omit<SheetProps, 'footer' | 'onClose'> & {
+type ConfirmSheetProps = Omit<SheetProps, 'footer' | 'onClose' | 'hasCancel'> & {
   message: string
   confirmLabel: string
   cancelLabel?: string
@@ -34,7 +34,13 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
     </>
   )
   return (
-    <Sheet isOpen={props.isOpen} title={props.title} onClose={props.onClose} footer={buttons}>
+    <Sheet
+      hasCancel
+      isOpen={props.isOpen}
+      title={props.title}
+      onClose={props.onClose}
+      footer={buttons}
+    >
       <Text>{props.message}</Text>
       {props.children}
       <FieldError message={props.error} />

@@ -8,6 +8,7 @@ import { YStack } from './stacks'
 import { Text } from './text'
 import { radius, space } from './theme/metrics'
 import { useColors } from './theme/use-colors'
+import { useIsNarrow } from './theme/use-text-scale'
 import { Touchable } from './touchable'
 import { webProps } from './web-props'
 
@@ -30,6 +31,7 @@ type DrawerPanelProps = {
 
 function ItemButton({ item }: { item: DrawerItem }): ReactNode {
   const colors = useColors()
+  const isNarrow = useIsNarrow()
   return (
     <Touchable
       label={item.label}
@@ -46,7 +48,7 @@ function ItemButton({ item }: { item: DrawerItem }): ReactNode {
         padding: space.md,
       }}
     >
-      <Icon icon={item.icon} size={22} tone='accent' />
+      {!isNarrow && <Icon icon={item.icon} size={22} tone='accent' />}
       <Text isBold size='title' flex={1}>
         {item.label}
       </Text>

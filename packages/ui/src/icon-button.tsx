@@ -34,6 +34,7 @@ export function IconButton({
   return (
     <Touchable
       {...props}
+      hasInnerRing={!fill}
       style={{
         width: size,
         height: size,

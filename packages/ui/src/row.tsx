@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Icon, type IconSource } from './icon'
 import { Spoken } from './spoken'
-import { Wrap, XStack, YStack } from './stacks'
+import { Wrap, YStack } from './stacks'
 import { Text } from './text'
 import { space } from './theme/metrics'
 import { useIsNarrow } from './theme/use-text-scale'
@@ -35,32 +35,51 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const isNarrow = useIsNarrow()
-  const leading = props.icon ? <Icon icon={props.icon} size={22} tone='accent' /> : props.leading
-  // With very large text the words need the whole width, so the picture goes above them.
+  // With very large text the words need the whole width, so they go under the picture.
   const isStacked = isNarrow && Boolean(props.leading)
-  const contentStyle = [styles.content, isStacked && styles.stacked, isFlush && styles.flush]
-  const content = (
+  const contentStyle = [
+    styles.content,
+    isNarrow && styles.tight,
+    isStacked && styles.stacked,
+    isFlush && styles.flush,
+  ]
+  const title = (
+    <Text isBold size='title'>
+      {props.title}
+    </Text>
+  )
+  const lines = (
     <>
-      {isStacked ? (
-        <XStack justifyContent='space-between'>
-          {leading}
-          {props.trailing}
-        </XStack>
-      ) : (
-        leading && <YStack alignSelf={props.icon ? 'center' : 'flex-start'}>{leading}</YStack>
-      )}
-      <YStack flex={isStacked ? undefined : 1} gap={2}>
-        <Text isBold size='title'>
-          {props.title}
+      {props.subtitle ? (
+        <Text size='small' tone='muted'>
+          {props.subtitle}
         </Text>
-        {props.subtitle ? (
-          <Text size='small' tone='muted'>
-            {props.subtitle}
-          </Text>
-        ) : null}
-        {props.children}
+      ) : null}
+      {props.children}
+    </>
+  )
+  const content = isStacked ? (
+    <>
+      <Wrap
+        columnGap='md'
+        rowGap='xxs'
+        justifyContent={props.trailing ? 'space-between' : 'flex-start'}
+      >
+        {props.leading}
+        {props.trailing ?? title}
+      </Wrap>
+      {props.trailing ? title : null}
+      {lines}
+    </>
+  ) : (
+    <>
+      {props.icon && !isNarrow && <Icon icon={props.icon} size={22} tone='accent' />}
+      {props.leading ? <YStack alignSelf='flex-start'>{props.leading}</YStack> : null}
+      <YStack flex={1} gap={2}>
+        {title}
+        {lines}
       </YStack>
-      {!isStacked && props.trailing}
+      {props.trailing}
     </>
   )
 
@@ -94,6 +113,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xxs },
+  tight: { gap: space.xxs },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   flush: { paddingHorizontal: 0 },
 })

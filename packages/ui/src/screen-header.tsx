@@ -21,7 +21,7 @@ export type ScreenHeaderProps = {
 const INDENT = space.lg - space.xs
 
 export function ScreenHeader(props: ScreenHeaderProps & { headingRef: Ref<View> }): ReactNode {
-  const titleWidth = 150 * Math.min(useTextScale(), 1.6)
+  const titleWidth = Math.min(175 * useTextScale(), 240)
   const titles = (
     <>
       <Heading ref={props.headingRef} level={1} size={props.isTitleSmall ? 'title' : 'heading'}>

@@ -75,7 +75,7 @@ export function Screen({
     <AboveKeyboard>
       <ScrollView
         keyboardShouldPersistTaps='handled'
-        style={{ flexGrow: 0, flexShrink: 0, maxHeight: '40%' }}
+        style={{ flexGrow: 0, flexShrink: 0, maxHeight: '48%' }}
       >
         {top}
       </ScrollView>

@@ -14,16 +14,18 @@ export type SheetProps = {
   title: string
   /** Left out, only the sheet's own buttons can end it, as for a notice to acknowledge. */
   onClose?: () => void
+  /** The footer has a button that closes it, so the header needs none. */
+  hasCancel?: boolean
   children?: ReactNode
   footer?: ReactNode
 }
 
-function OpenSheet({ title, onClose, children, footer }: SheetProps): ReactNode {
+function OpenSheet({ title, onClose, hasCancel, children, footer }: SheetProps): ReactNode {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const isPinned = !useIsShort()
   const { offset, dragHandlers } = useSheetMotion(onClose)
-  const top = <OverlayHeader title={title} onClose={onClose} />
+  const top = <OverlayHeader title={title} onClose={hasCancel ? undefined : onClose} />
   const bottom = footer ? (
     <YStack gap='sm' paddingHorizontal='lg' paddingTop='xs' paddingBottom='lg'>
       {footer}

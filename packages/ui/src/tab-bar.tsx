@@ -57,7 +57,7 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
           </YStack>
         </YStack>
       )}
-      <Text size='caption' tone={tone} isBold={isActive} textAlign='center'>
+      <Text size='caption' tone={tone} isBold={isActive && !isGrid} textAlign='center'>
         {tab.label}
       </Text>
     </Touchable>
@@ -105,7 +105,12 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.14)',
   },
   tab: { ...shape, flex: 1 },
-  gridTab: { ...shape, minWidth: '44%', flexGrow: 1 },
+  gridTab: { ...shape, minWidth: '38%', flexGrow: 1 },
   content: { alignItems: 'center', paddingTop: space.xs, paddingBottom: space.xxs },
-  gridContent: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+  gridContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+  },
 })

@@ -102,7 +102,7 @@ test('a deleted buddy is "Deleted user", also in the saved copy', async ({ serve
   await expect(button(page, 'Message Leaving Soon')).toBeVisible()
 
   await ok(leaver.delete('/users/me'))
-  await expect(button(page, 'Report Deleted user')).toBeVisible()
+  await expect(button(page, 'Block or report Deleted user')).toBeVisible()
   expect(await page.getByRole('main').ariaSnapshot()).not.toContain('Leaving')
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

@@ -20,6 +20,7 @@ test('a block made offline holds at once, and is sent later', async ({ server, o
   await button(page, 'Back').click()
   await goOffline(page)
 
+  await button(page, 'Block or report Ravi').click()
   await button(page, 'Block Ravi').click()
   await button(page, 'Block').click()
   await expect(announcements(page)).toContainText('Ravi is blocked.')
@@ -43,6 +44,7 @@ test('the Report sheet keeps what was typed, and offers to block too', async ({
   const page = await openApp({ as: me, path: '/requests' })
   const sheet = page.getByRole('dialog', { name: 'Report Ravi' })
   const note = sheet.getByRole('textbox', { name: 'Note (optional)' })
+  await button(page, 'Block or report Ravi').click()
   await button(page, 'Report Ravi').click()
   await expect(sheet).toContainText('a copy of this profile and the last 20 messages')
 

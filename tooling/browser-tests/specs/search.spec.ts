@@ -58,7 +58,9 @@ test('every filter narrows, shows as a chip, is remembered and can be removed', 
   await expect(announcements(page)).toContainText('1 person found.')
 
   await page.reload()
-  await expect(page.getByRole('group', { name: 'Filters in use' }).getByRole('button')).toHaveText([
+  await expect(
+    page.getByRole('toolbar', { name: 'Filters in use' }).getByRole('button'),
+  ).toHaveText([
     'Within 25 km',
     'Looking for friends',
     'Age 25 to 35',
@@ -66,6 +68,7 @@ test('every filter narrows, shows as a chip, is remembered and can be removed', 
     'Members only',
     'Deaf',
     'Chess',
+    'Clear all',
   ])
   await button(page, 'Remove filter: Deaf').click()
   await expect(cards(page)).toHaveCount(2)
@@ -224,7 +227,8 @@ test('with no one at any distance it names the filter to drop, in Hindi at 200%'
   await expectAccessible(page)
   await screenshot(page, 'discover-large')
 
-  await button(page, 'फ़िल्टर').click()
+  await expect(cards(page).getByText('पेमा शेरपा', { exact: true })).toBeInViewport({ ratio: 1 })
+  await button(page, 'फ़िल्टर (2)').click()
   await page.getByRole('textbox', { name: 'कम से कम उम्र' }).fill('९७')
   await page.getByRole('textbox', { name: 'ज़्यादा से ज़्यादा उम्र' }).fill('९७')
   await expectAccessible(page)

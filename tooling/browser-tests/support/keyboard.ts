@@ -23,7 +23,7 @@ function keyTowards(target: Element): string | undefined {
   if (focused === target) return undefined
   const isBehind =
     focused && target.compareDocumentPosition(focused) & Node.DOCUMENT_POSITION_FOLLOWING
-  if (target.closest('[role=radiogroup]')?.contains(focused)) {
+  if (target.closest('[role=radiogroup], [role=toolbar]')?.contains(focused)) {
     return isBehind ? 'ArrowUp' : 'ArrowDown'
   }
   return isBehind ? 'Shift+Tab' : 'Tab'

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { block } from '../../../apps/server/tests/support/safety'
+import { setTextScale } from '../support/open-app'
 import { cards } from '../support/search'
 import type { Tours } from './guide'
 import { TYPED } from './world'
@@ -9,7 +10,7 @@ export const finding: Tours = {
     const { search, navigation } = words
     const page = await open(world.me)
     await check('full', cards(page).first())
-    await sheet('filters', button(search.filters), async () => {
+    await sheet('filters', button(search.filtersCount, { total: '2' }), async () => {
       const age = page.getByRole('textbox', { name: search.age.from })
       await age.fill('7')
       await press(search.apply)
@@ -19,7 +20,10 @@ export const finding: Tours = {
     await sheet('menu', button(navigation.menu))
     await offline()
     const fathers = await open(world.father)
+    await setTextScale(fathers, 2)
+    await press(search.acting.currentSelf)
     await fathers.getByRole('radio', { name: TYPED.ward }).click()
+    await press(search.apply)
     await check('for a ward', cards(fathers).first())
     await open(world.newcomer)
     await check('empty', text(search.empty.title))
@@ -61,10 +65,11 @@ export const finding: Tours = {
     await failing({ profileId: world.buddy.id })
   },
 
-  async Requests({ open, check, offline, failing, press, row, text, words, world }) {
+  async Requests({ open, check, sheet, button, offline, failing, press, row, text, words, world }) {
     const { connections } = words
     await open(world.me)
     await check('full', row(TYPED.long))
+    await sheet('safety', button(words.safety.menuName, { name: TYPED.long }))
     await press(connections.past.title)
     await check('earlier', text(connections.past.hint))
     await offline()

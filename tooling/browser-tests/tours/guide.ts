@@ -37,7 +37,7 @@ export function createGuide({ screen, path, language, server, world, openApp, ap
   const words = WORDS[language]
   let page: Page
 
-  const layer = (): Locator => page.locator('body, [role=dialog]').last()
+  const layer = (): Locator => page.locator('body, [aria-modal=true]').last()
   const button = (name: string, values: Values = {}): Locator =>
     layer().getByRole('button', { name: fill(name, values), exact: true })
   const press = (name: string, values?: Values): Promise<void> =>
@@ -90,7 +90,7 @@ export function createGuide({ screen, path, language, server, world, openApp, ap
     opener: Locator,
     inside?: () => Promise<void>,
   ): Promise<void> {
-    const sheets = page.locator('[role=dialog]')
+    const sheets = page.locator('[aria-modal=true]')
     const depth = await sheets.count()
     await opener.click()
     await check(state, sheets.nth(depth))

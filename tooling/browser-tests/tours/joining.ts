@@ -50,6 +50,7 @@ export const joining: Tours = {
     await sheet('options', button(onboarding.options))
     await press(common.next)
     await check('unanswered', page.getByRole('alert'))
+    await title(page).focus()
 
     const seen = new Set<string>()
     const guide = guideThrough(page, {

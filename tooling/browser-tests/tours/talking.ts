@@ -18,7 +18,9 @@ async function tourCalls({ open, check, sheet, press, button, text, words, ...gu
   await check('ringing', button(calls.acceptVideo))
   await press(calls.acceptVideo)
   await check('in a call', text(calls.phase.live))
-  await sheet('after a call', button(calls.endAndComplain))
+  await press(calls.endAndComplain)
+  await check('after a call', button(words.safety.blockName, { name: TYPED.other }))
+  await press(common.close)
 
   await ok(caller.patch('/users/me', { talkPreferences: ['text_only'] }))
   await press(calls.voice)

@@ -1,7 +1,7 @@
 import type { Channel } from '@saathi/core/chat/schemas'
 import type { Person } from '@saathi/core/people/schemas'
 import type { TranscriptHandle } from '@saathi/ui/transcript'
-import { useIsShort } from '@saathi/ui/use-text-scale'
+import { useIsCramped } from '@saathi/ui/use-text-scale'
 import { type ReactNode, type RefObject, useMemo, useRef, useState } from 'react'
 import type { View } from 'react-native'
 import { QueryFallback, RetryBanner } from '../../components/query-state'
@@ -25,7 +25,7 @@ export function Conversation({ channel, cursor }: ConversationProps): ReactNode 
   const { query } = conversation
   const blocked = useBlockedUserIds()
   const isClosed = useIsClosed(channel)
-  const isShort = useIsShort()
+  const isCramped = useIsCramped()
   const composer = useRef<ComposerHandle>(null)
   const transcript = useRef<TranscriptHandle>(null)
   const hasStartedWriting = useRef(false)
@@ -50,7 +50,7 @@ export function Conversation({ channel, cursor }: ConversationProps): ReactNode 
 
   return (
     <>
-      {!isShort && preferences}
+      {!isCramped && preferences}
       <MessageList
         key={firstUnreadKey ?? String(isMissing)}
         {...{ channel, conversation, items, firstUnreadKey, cursor, hasStartedWriting, transcript }}
@@ -58,7 +58,7 @@ export function Conversation({ channel, cursor }: ConversationProps): ReactNode 
         onReport={setSuspect}
         header={
           <>
-            {isShort && preferences}
+            {isCramped && preferences}
             {isMissing && <QueryFallback query={query} />}
             {isEmpty && !isClosed && (
               <Openers channel={channel} onChoose={(text) => composer.current?.add(text)} />

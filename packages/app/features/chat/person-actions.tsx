@@ -20,6 +20,7 @@ export function PersonActions({ person, onDone }: PersonActionsProps): ReactNode
 
   return (
     <>
+      <SafetyActions person={person} onBlocked={onDone} onReported={onDone} />
       {person.hasProfile && (
         <Button
           variant='secondary'
@@ -28,7 +29,6 @@ export function PersonActions({ person, onDone }: PersonActionsProps): ReactNode
           onPress={openProfile}
         />
       )}
-      <SafetyActions person={person} onBlocked={onDone} onReported={onDone} />
     </>
   )
 }

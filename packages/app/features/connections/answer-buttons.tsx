@@ -34,7 +34,7 @@ export function AnswerButtons({ connection, write, isCompact }: AnswerButtonsPro
   if (kind === 'incoming') {
     return (
       <>
-        <Button {...propsFor('accepted')} icon={Check} />
+        <Button {...propsFor('accepted')} icon={isCompact ? undefined : Check} />
         <Button {...propsFor('declined')} variant='secondary' />
       </>
     )

@@ -1,10 +1,9 @@
 import type { Connection } from '@saathi/core/connections/schemas'
-import { Wrap } from '@saathi/ui/stacks'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PersonRow } from '../../components/person-row'
 import { useAppNavigation } from '../../navigation/hooks'
-import { SafetyActions } from '../safety/safety-actions'
+import { SafetyMenu } from '../safety/safety-menu'
 import { AnswerButtons } from './answer-buttons'
 import { type Answered, useAnswer, type WriteEvents } from './use-connection-writes'
 import { kindOf } from './words'
@@ -26,9 +25,7 @@ export function ConnectionRow({ connection, onBlocked, ...events }: ConnectionRo
       actions={
         <>
           <AnswerButtons isCompact connection={connection} write={write} />
-          <Wrap columnGap={0} maxWidth='100%'>
-            <SafetyActions isCompact person={person} onBlocked={onBlocked} />
-          </Wrap>
+          <SafetyMenu person={person} onBlocked={onBlocked} />
         </>
       }
     />

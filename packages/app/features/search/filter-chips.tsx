@@ -2,8 +2,9 @@ import { type Filters, NO_FILTERS } from '@saathi/core/search/filters'
 import { Button } from '@saathi/ui/button'
 import { Chip } from '@saathi/ui/chip'
 import { TARGET_SIZE } from '@saathi/ui/metrics'
-import { Divider, Wrap, YStack } from '@saathi/ui/stacks'
+import { Divider, Wrap } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
+import { Toolbar } from '@saathi/ui/toolbar'
 import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactNode } from 'react'
@@ -30,16 +31,18 @@ export function FilterChips({
   const distance = useDistanceWords()
   const isNarrow = useIsNarrow()
   const active = useActiveFilters(searcher)
+  const isAnywhere = searcher.filters.distanceKm === 'any'
 
   return (
-    <YStack>
-      <Wrap role='group' aria-label={t('search.activeFilters')}>
-        {searcher.filters.distanceKm === 'any' && (
+    <Toolbar label={t('search.activeFilters')}>
+      <Wrap>
+        {isAnywhere && (
           <Chip isSmall icon={MapPin} label={distance.name('any')} onPress={onOpenSheet} />
         )}
-        {active.map(({ key, label, without }) => (
+        {active.map(({ key, label, without }, at) => (
           <Chip
             key={key}
+            isTabStop={at === 0 && !isAnywhere}
             isSmall
             label={label}
             removeLabel={t('search.remove', { filter: label })}
@@ -61,12 +64,13 @@ export function FilterChips({
           <Button
             isCompact
             variant='quiet'
+            isTabStop={false}
             label={t('search.clearAll')}
             onPress={() => onChange(NO_FILTERS)}
           />
         )}
       </Wrap>
       <Divider />
-    </YStack>
+    </Toolbar>
   )
 }

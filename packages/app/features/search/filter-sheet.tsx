@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { ACCOUNT_TYPES, GENDERS, LOOKING_FOR } from '@saathi/core/profiles/codes'
-import { DISTANCES, type Filters } from '@saathi/core/search/filters'
+import { DISTANCES, type Filters, NO_FILTERS } from '@saathi/core/search/filters'
 import { ageRangeSchema } from '@saathi/core/search/schemas'
 import { Button } from '@saathi/ui/button'
 import { CheckboxGroup, RadioGroup } from '@saathi/ui/choice-group'
@@ -94,6 +94,7 @@ export function FilterSheet({ searcher, onDone }: FilterSheetProps): ReactNode {
           onChange={(interests) => change({ interests })}
         />
       </FoldedGroup>
+      <Button variant='quiet' label={t('search.clearAll')} onPress={() => onDone(NO_FILTERS)} />
     </Sheet>
   )
 }

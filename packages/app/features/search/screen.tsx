@@ -3,7 +3,7 @@ import { Chip } from '@saathi/ui/chip'
 import { focusOn } from '@saathi/ui/focus'
 import { List } from '@saathi/ui/list'
 import { YStack } from '@saathi/ui/stacks'
-import { useIsShort } from '@saathi/ui/use-text-scale'
+import { useIsCramped, useIsShort } from '@saathi/ui/use-text-scale'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import { type ReactNode, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -18,6 +18,7 @@ import { FilterSheet } from './filter-sheet'
 import { ListEnd } from './list-end'
 import { NoMatches } from './no-matches'
 import { ResultCard } from './result-card'
+import { useActiveFilters } from './use-active-filters'
 import { usePaging } from './use-paging'
 import { useResults } from './use-results'
 import { useSearcher } from './use-searcher'
@@ -27,7 +28,9 @@ export function SearchScreen(): ReactNode {
   const { t } = useTranslation()
   const city = useCodeLabels().city(useMe().place)
   const isShort = useIsShort()
+  const isCramped = useIsCramped()
   const searcher = useSearcher()
+  const total = useActiveFilters(searcher).length
   const results = useResults(searcher)
   const summary = useSummary(results)
   const paging = usePaging(results)
@@ -44,27 +47,32 @@ export function SearchScreen(): ReactNode {
     focusOn(filtersButton)
   }
 
-  // With very large text it scrolls with the list, to leave the results room.
+  // With little room a count stands for the chips, and with less it scrolls with the list.
   const opener = (
     <Chip
       ref={filtersButton}
       icon={SlidersHorizontal}
-      label={t('search.filters')}
+      isSmall={isCramped}
+      label={isCramped && total > 0 ? t('search.filtersCount', { total }) : t('search.filters')}
       onPress={() => setIsFiltering(true)}
     />
   )
-  const near = isShort ? undefined : t('search.near', { city })
+  const subtitle = wardName
+    ? t('search.acting.current', { name: wardName })
+    : t('search.near', { city })
   const header = (
     <>
-      <YStack gap='md' paddingHorizontal='lg' paddingVertical='xs'>
+      <YStack gap={isCramped ? 'xs' : 'md'} paddingHorizontal='lg' paddingVertical='xs'>
         <ActingSwitcher />
         {isShort && opener}
-        <FilterChips
-          searcher={searcher}
-          summary={summary}
-          onChange={changeAndRefocus}
-          onOpenSheet={() => setIsFiltering(true)}
-        />
+        {!isCramped && (
+          <FilterChips
+            searcher={searcher}
+            summary={summary}
+            onChange={changeAndRefocus}
+            onOpenSheet={() => setIsFiltering(true)}
+          />
+        )}
       </YStack>
       {!query.isFetchNextPageError && <RetryBanner query={query} />}
     </>
@@ -87,7 +95,7 @@ export function SearchScreen(): ReactNode {
     <Page
       body='fixed'
       title={t('navigation.Discover')}
-      subtitle={wardName ? t('search.acting.current', { name: wardName }) : near}
+      subtitle={isShort ? undefined : subtitle}
       trailing={!isShort && <YStack marginRight={11}>{opener}</YStack>}
     >
       <List

@@ -1,6 +1,6 @@
 import { YStack } from '@saathi/ui/stacks'
 import { useColors } from '@saathi/ui/use-colors'
-import { useIsShort } from '@saathi/ui/use-text-scale'
+import { useIsCramped } from '@saathi/ui/use-text-scale'
 import type { ReactNode } from 'react'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
 
@@ -10,13 +10,13 @@ const HEIGHT = 260
 /** Three friends in conversation: one uses a wheelchair, one waves, one has a white cane. */
 export function Artwork(): ReactNode {
   const { cyan, lime, onAccent: deep } = useColors()
-  const isShort = useIsShort()
+  const isCramped = useIsCramped()
   return (
     <YStack
       aria-hidden
       alignSelf='center'
       width='100%'
-      maxWidth={isShort ? 170 : 400}
+      maxWidth={isCramped ? 170 : 400}
       aspectRatio={WIDTH / HEIGHT}
     >
       <Svg width='100%' height='100%' viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

@@ -14,6 +14,7 @@ export const common = {
   selected: 'Selected',
   notSelected: 'Not selected',
   offline: 'You are offline. You can still read what is saved.',
+  offlineShort: 'You are offline.',
   backOnline: 'You are back online.',
   notLoaded: 'This did not load',
   notUpdated: 'We could not update this. This is a saved copy.',

@@ -4,9 +4,11 @@ export const search = {
   acting: {
     label: 'Searching as',
     self: 'Myself',
+    currentSelf: 'Searching as myself',
     current: 'Searching as {{name}}',
   },
   filters: 'Filters',
+  filtersCount: 'Filters ({{total}})',
   activeFilters: 'Filters in use',
   remove: 'Remove filter: {{filter}}',
   clearAll: 'Clear all',

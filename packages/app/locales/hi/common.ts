@@ -16,6 +16,7 @@ export const common: Translation<'common'> = {
   selected: 'चुना गया',
   notSelected: 'नहीं चुना गया',
   offline: 'आप ऑफ़लाइन हैं। सहेजी हुई जानकारी अब भी पढ़ी जा सकती है।',
+  offlineShort: 'आप ऑफ़लाइन हैं।',
   backOnline: 'आप फिर से ऑनलाइन हैं।',
   notLoaded: 'यह लोड नहीं हुआ',
   notUpdated: 'नई जानकारी नहीं मिल पाई। यह पहले सहेजी हुई जानकारी है।',

@@ -6,9 +6,11 @@ export const search: Translation<'search'> = {
   acting: {
     label: 'किसके लिए खोजें',
     self: 'अपने लिए',
+    currentSelf: 'खोज: अपने लिए',
     current: '{{name}} के लिए खोज',
   },
   filters: 'फ़िल्टर',
+  filtersCount: 'फ़िल्टर ({{total}})',
   activeFilters: 'लगे हुए फ़िल्टर',
   remove: 'फ़िल्टर हटाएँ: {{filter}}',
   clearAll: 'सब हटाएँ',

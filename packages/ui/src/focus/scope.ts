@@ -10,7 +10,8 @@ type Press = { target: FocusTarget; scope: FocusScope | null }
 export const FocusScopeContext = createContext<FocusScope | null>(null)
 
 let lastPress: Press | undefined
-let openOverlays = 0
+/** What opened each overlay that is open, outermost first. */
+const openers: (Press | undefined)[] = []
 
 export function rememberPress(press: Press): void {
   lastPress = press
@@ -30,7 +31,7 @@ export function useScreenFocus({ isActive, focusKey, arrival }: ScreenFocusOptio
       return
     }
     return whenSettled(() => {
-      if (openOverlays === 0) [exit.current, arrival, scope.heading].some(focusOn)
+      if (openers.length === 0) [exit.current, arrival, scope.heading].some(focusOn)
       exit.current = undefined
     })
   }, [isActive, focusKey, arrival, scope])
@@ -51,16 +52,18 @@ export function useOverlayFocus(): RefObject<View | null> {
   const [opener] = useState(lastPress)
 
   useEffect(() => {
-    openOverlays += 1
+    const [outermost] = openers
+    openers.push(opener)
     const cancel = whenSettled(() => focusOn(heading))
     return () => {
       cancel()
-      openOverlays -= 1
+      openers.splice(openers.indexOf(opener), 1)
       // If a press in the overlay leads to another screen, Back returns to the overlay's opener.
       lastPress = opener
       whenSettled(() => {
         if (!opener || opener.scope?.isActive === false) return
-        if (!focusOn(opener.target) && openOverlays === 0) focusOn(opener.scope?.heading)
+        if (focusOn(opener.target) || openers.length > 0) return
+        if (!focusOn(outermost?.target)) focusOn(opener.scope?.heading)
       })
     }
   }, [opener])

@@ -37,6 +37,7 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
         body { -webkit-font-smoothing: antialiased }
         button { text-align: start }
         h1, h2 { margin: 0 }
+        input, textarea { scroll-margin-block: 2.5rem 4rem }
         html :focus-visible { outline: 3px solid ${accent}; outline-offset: 2px }
         html [data-ring='inside']:focus-visible { outline-offset: -3px }
         html :is(h1, h2):focus-visible { outline: none }

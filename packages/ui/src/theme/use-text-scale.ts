@@ -15,3 +15,8 @@ export function useIsNarrow(): boolean {
 export function useIsShort(): boolean {
   return useWindowDimensions().height / useTextScale() < 450
 }
+
+/** Whether the screen is small enough, for its text, that shortcuts should make way for content. */
+export function useIsCramped(): boolean {
+  return useWindowDimensions().height / useTextScale() < 600
+}

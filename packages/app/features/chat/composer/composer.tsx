@@ -8,7 +8,7 @@ import { tapLightly } from '@saathi/ui/haptics'
 import { IconButton } from '@saathi/ui/icon-button'
 import { Input } from '@saathi/ui/input'
 import { XStack, YStack } from '@saathi/ui/stacks'
-import { useIsShort } from '@saathi/ui/use-text-scale'
+import { useIsCramped, useIsShort } from '@saathi/ui/use-text-scale'
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -39,6 +39,7 @@ export function Composer({
   const { t } = useTranslation()
   const draft = useDraft(channelId)
   const isShort = useIsShort()
+  const isCramped = useIsCramped()
   const input = useRef<TextInput>(null)
   const [problem, setProblem] = useState<'empty' | 'tooLong'>()
   const [isAsking, setIsAsking] = useState(false)
@@ -73,7 +74,7 @@ export function Composer({
   return (
     <YStack gap='xs' paddingHorizontal='xs' paddingTop='xxs' paddingBottom='sm'>
       <YStack paddingHorizontal='xxs' gap='xs'>
-        {hasPhraseChips && !isShort && !draft && <PhraseChips onChoose={add} />}
+        {hasPhraseChips && !isCramped && !draft && <PhraseChips onChoose={add} />}
         <FieldError message={problem && t(`chat.composer.${problem}`)} />
       </YStack>
       <XStack alignItems='flex-end' paddingRight='xxs'>
