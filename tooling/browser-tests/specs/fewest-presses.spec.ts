@@ -66,7 +66,7 @@ test('with a screen reader, one finds and asks, and the other accepts, writes an
   server,
   openApp,
 }) => {
-  const home = northOf('in-up-lucknow')
+  const home = northOf('in-up-kanpur')
   const [seema, tara] = await Promise.all(
     ['Seema', 'Tara'].map((displayName) => server.join({ ...home, displayName })),
   )

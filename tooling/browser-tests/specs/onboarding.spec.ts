@@ -20,7 +20,7 @@ test('answers survive Back, a restart and a change of language, and signing out 
   await page.reload()
   await guide.basics()
 
-  await expect(main(page)).toContainText('Step 7 of 14. Optional.')
+  await expect(main(page)).toContainText('More about you: 1 of 5. Optional.')
   await page.getByRole('button', { name: 'Watching and reading' }).click()
   const boxes = await page.getByRole('checkbox').all()
   for (const box of boxes.slice(0, 16)) await box.click()

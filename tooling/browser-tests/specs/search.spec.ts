@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { ok } from '../../../apps/server/tests/support/client'
+import { addWard } from '../../../apps/server/tests/support/safety'
 import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
@@ -237,4 +238,20 @@ test('with no one at any distance it names the filter to drop, in Hindi at 200%'
   await expectAccessible(page)
   await button(page, 'यह हटाकर खोजें: उम्र').click()
   await expectPeople(page, 'पेमा शेरपा')
+})
+
+test('a father at 200% switches to his son, and sees someone without scrolling', async ({
+  server,
+  openApp,
+}) => {
+  const home = northOf('in-br-patna')
+  const father = await server.join({ ...home, role: 'caregiver' })
+  await Promise.all([addWard(father, 'Arjun'), server.join({ ...home, displayName: 'Tara' })])
+  const page = await openApp({ as: father, ...LARGE_TEXT })
+  await button(page, 'Searching as myself').click()
+  await page.getByRole('radio', { name: 'Arjun' }).click()
+  await expectAccessible(page)
+  await button(page, 'Show people').click()
+  await expect(button(page, 'Searching as Arjun')).toBeFocused()
+  await expect(cards(page).getByText('Tara', { exact: true })).toBeInViewport({ ratio: 1 })
 })

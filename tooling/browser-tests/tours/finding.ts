@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { block } from '../../../apps/server/tests/support/safety'
-import { setTextScale } from '../support/open-app'
 import { cards } from '../support/search'
 import type { Tours } from './guide'
 import { TYPED } from './world'
 
 export const finding: Tours = {
-  async Discover({ open, check, sheet, offline, failing, press, button, text, words, world }) {
+  async Discover({ open, check, sheet, offline, roomy, failing, press, button, text, ...guide }) {
+    const { words, world } = guide
     const { search, navigation } = words
     const page = await open(world.me)
     await check('full', cards(page).first())
@@ -20,10 +20,10 @@ export const finding: Tours = {
     await sheet('menu', button(navigation.menu))
     await offline()
     const fathers = await open(world.father)
-    await setTextScale(fathers, 2)
-    await press(search.acting.currentSelf)
-    await fathers.getByRole('radio', { name: TYPED.ward }).click()
-    await press(search.apply)
+    await roomy(async () => {
+      await fathers.getByRole('radio', { name: TYPED.ward }).click()
+      return button(search.clearAll)
+    })
     await check('for a ward', cards(fathers).first())
     await open(world.newcomer)
     await check('empty', text(search.empty.title))

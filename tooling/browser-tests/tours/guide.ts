@@ -106,6 +106,13 @@ export function createGuide({ screen, path, language, server, world, openApp, ap
     await goOnline(page)
   }
 
+  /** Checks the shortcuts that only a tall screen has room for, after doing `act` there. */
+  async function roomy(act: () => Promise<Locator>): Promise<void> {
+    await page.setViewportSize({ ...LARGE_TEXT.viewport, height: 1200 })
+    await check('tall', await act())
+    await page.setViewportSize(LARGE_TEXT.viewport)
+  }
+
   /** Checks the screen when its data cannot be had and nothing is saved. */
   async function failing(params: Values = {}): Promise<void> {
     if (!apps.has(world.stranger)) {
@@ -120,6 +127,6 @@ export function createGuide({ screen, path, language, server, world, openApp, ap
     page = other
   }
 
-  const actions = { turnTo, open, check, sheet, offline, failing, press }
+  const actions = { turnTo, open, check, sheet, offline, roomy, failing, press }
   return { ...actions, button, row, text, words, language, server, world }
 }

@@ -43,6 +43,7 @@ export const talking: Tours = {
     const { chat } = guide.words
     const page = await open(world.me, { channelId: world.channelId })
     await check('full', text(chat.money.note))
+    await guide.roomy(async () => button(chat.phrases.time))
     await sheet('options', button(chat.options))
     await sheet('message', row(TYPED.hello))
     await sheet('phrases', button(chat.composer.phrases))

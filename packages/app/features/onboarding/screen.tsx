@@ -53,11 +53,14 @@ export function OnboardingScreen(): ReactNode {
   const onboarding = useOnboarding()
   const wards = useDraftWards(onboarding.form)
   const { step, steps } = onboarding
-  const count = { number: steps.indexOf(step) + 1, total: steps.length }
+  // Three short counts are less daunting than one long one.
+  const part = partOf(step)
+  const partSteps = steps.filter((each) => partOf(each) === part)
+  const count = { number: partSteps.indexOf(step) + 1, total: partSteps.length }
   const Body = BODIES[step]
   const frame = {
-    subtitle: t(step in OPTIONAL_STEPS ? 'onboarding.optionalStep' : 'onboarding.step', count),
-    bar: <StepBar steps={steps} done={count.number} />,
+    subtitle: t(`onboarding.step.${part}`, count),
+    bar: <StepBar steps={steps} done={steps.indexOf(step) + 1} />,
     trailing: <OptionsButton />,
   }
 

@@ -1,18 +1,26 @@
 import { XStack, YStack } from '@saathi/ui/stacks'
 import type { ReactNode } from 'react'
+import { partOf, type Step } from './steps'
 
-/** Decoration: the heading's "Step 3 of 14" says the same in words. */
-export function StepBar({ done, steps }: { done: number; steps: readonly string[] }): ReactNode {
+/** One bar for each part. It is decoration: the line under the heading says the same in words. */
+export function StepBar({ done, steps }: { done: number; steps: readonly Step[] }): ReactNode {
+  const parts = [...new Set(steps.map(partOf))]
   return (
-    <XStack aria-hidden gap={3}>
-      {steps.map((step, at) => (
-        <YStack
-          key={step}
-          flex={1}
-          height={5}
-          borderRadius='pill'
-          backgroundColor={at < done ? 'accent' : 'divider'}
-        />
+    <XStack aria-hidden gap='xs'>
+      {parts.map((part) => (
+        <XStack key={part} flex={1} borderRadius='pill' overflow='hidden'>
+          {steps.map(
+            (step, at) =>
+              partOf(step) === part && (
+                <YStack
+                  key={step}
+                  flex={1}
+                  height={6}
+                  backgroundColor={at < done ? 'accent' : 'divider'}
+                />
+              ),
+          )}
+        </XStack>
       ))}
     </XStack>
   )

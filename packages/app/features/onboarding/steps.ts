@@ -41,6 +41,13 @@ export function stepsFor(role: Draft['role']): Step[] {
   })
 }
 
+export type Part = 'basics' | 'extras' | 'finish'
+
+export function partOf(step: Step): Part {
+  if (step in OPTIONAL_STEPS) return 'extras'
+  return STEPS.indexOf(step) < STEPS.indexOf('location') ? 'basics' : 'finish'
+}
+
 function fieldsOf(step: Step): (keyof Draft)[] {
   return STEP_FIELDS[step]
 }

@@ -1,6 +1,9 @@
 export const onboarding = {
-  step: 'Step {{number}} of {{total}}',
-  optionalStep: 'Step {{number}} of {{total}}. Optional.',
+  step: {
+    basics: 'The basics: {{number}} of {{total}}',
+    extras: 'More about you: {{number}} of {{total}}. Optional.',
+    finish: 'Last steps: {{number}} of {{total}}',
+  },
   skip: 'Skip for now',
   backToPreview: 'Back to my profile',
   join: 'Agree and join',

@@ -1,8 +1,11 @@
 import type { Translation } from '../translation'
 
 export const onboarding: Translation<'onboarding'> = {
-  step: '{{total}} में से चरण {{number}}',
-  optionalStep: '{{total}} में से चरण {{number}}। यह ज़रूरी नहीं है।',
+  step: {
+    basics: 'ज़रूरी जानकारी: {{total}} में से {{number}}',
+    extras: 'आपके बारे में और: {{total}} में से {{number}}। यह ज़रूरी नहीं है।',
+    finish: 'आख़िरी चरण: {{total}} में से {{number}}',
+  },
   skip: 'अभी छोड़ें',
   backToPreview: 'मेरी प्रोफ़ाइल पर लौटें',
   join: 'नियम मानें और जुड़ें',

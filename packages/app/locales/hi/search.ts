@@ -6,7 +6,7 @@ export const search: Translation<'search'> = {
   acting: {
     label: 'किसके लिए खोजें',
     self: 'अपने लिए',
-    currentSelf: 'खोज: अपने लिए',
+    currentSelf: 'अपने लिए खोज',
     current: '{{name}} के लिए खोज',
   },
   filters: 'फ़िल्टर',
