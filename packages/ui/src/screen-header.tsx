@@ -17,14 +17,22 @@ export type ScreenHeaderProps = {
   bar?: ReactNode
 }
 
+/** A new key makes a new heading, which a reader speaks even if the old one had the focus. */
+type HeadingLink = { headingRef: Ref<View>; focusKey?: string | number }
+
 /** With the bar's own padding, this lines up with the body's. */
 const INDENT = space.lg - space.xs
 
-export function ScreenHeader(props: ScreenHeaderProps & { headingRef: Ref<View> }): ReactNode {
+export function ScreenHeader(props: ScreenHeaderProps & HeadingLink): ReactNode {
   const titleWidth = Math.min(175 * useTextScale(), 240)
   const titles = (
     <>
-      <Heading ref={props.headingRef} level={1} size={props.isTitleSmall ? 'title' : 'heading'}>
+      <Heading
+        key={props.focusKey}
+        ref={props.headingRef}
+        level={1}
+        size={props.isTitleSmall ? 'title' : 'heading'}
+      >
         {props.title}
       </Heading>
       {props.subtitle ? (

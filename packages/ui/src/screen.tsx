@@ -56,7 +56,7 @@ export function Screen({
 
   const top = (
     <>
-      {!hero && <ScreenHeader {...headerProps} headingRef={scope.heading} />}
+      {!hero && <ScreenHeader {...headerProps} headingRef={scope.heading} focusKey={focusKey} />}
       {banner ? <Column paddingHorizontal='lg'>{banner}</Column> : null}
     </>
   )

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { createContext, type ReactNode, use, useEffect, useState } from 'react'
 import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AboveKeyboard } from './keyboard/keyboard'
@@ -8,6 +8,7 @@ import { COLUMN_WIDTH, radius, space } from './theme/metrics'
 import { useColors } from './theme/use-colors'
 import { useIsShort } from './theme/use-text-scale'
 import { useSheetMotion } from './use-sheet-motion'
+import { webProps } from './web-props'
 
 export type SheetProps = {
   isOpen: boolean
@@ -19,6 +20,9 @@ export type SheetProps = {
   children?: ReactNode
   footer?: ReactNode
 }
+
+/** Tells the sheet underneath, if there is one, whether another is on top of it. */
+const CoverContext = createContext<((isCovered: boolean) => void) | undefined>(undefined)
 
 function OpenSheet({ title, onClose, hasCancel, children, footer }: SheetProps): ReactNode {
   const colors = useColors()
@@ -73,6 +77,14 @@ function OpenSheet({ title, onClose, hasCancel, children, footer }: SheetProps):
  * Escape and Android's Back. An overlay drawn within the app's own window does not, on a phone.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  const coverOuter = use(CoverContext)
+  const [isCovered, setIsCovered] = useState(false)
+  useEffect(() => {
+    if (!props.isOpen) return
+    coverOuter?.(true)
+    return () => coverOuter?.(false)
+  }, [props.isOpen, coverOuter])
+
   if (!props.isOpen) return null
   return (
     <Modal
@@ -81,9 +93,12 @@ export function Sheet(props: SheetProps): ReactNode {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={props.title}
+      {...webProps({ 'aria-hidden': isCovered })}
       onRequestClose={() => props.onClose?.()}
     >
-      <OpenSheet {...props} />
+      <CoverContext value={setIsCovered}>
+        <OpenSheet {...props} />
+      </CoverContext>
     </Modal>
   )
 }

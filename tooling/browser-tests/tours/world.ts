@@ -12,7 +12,7 @@ import {
 import type { AppServer } from '../support/fixtures'
 import { moderatorOf } from '../support/moderator'
 
-/** All that people typed in Latin letters. Any other such text in Hindi is a missed translation. */
+/** All the data that is in Latin letters. Any other such text in Hindi is a missed translation. */
 export const TYPED = {
   me: 'Asha',
   buddy: 'Ravi Subramanian',
@@ -21,6 +21,8 @@ export const TYPED = {
   ward: 'Arjun',
   newcomer: 'Ben',
   moderator: 'Meera',
+  city: 'Columbus',
+  reportedCity: 'Pune',
   other: 'Test Person',
   bio: 'I like long train rides, old songs and a slow game of chess.',
   hello: 'Hello! Do you play chess?',

@@ -24,13 +24,20 @@ export function createCalendar({ locale, timeZone, is24Hour, now }: CalendarSett
   }
   const today = dayNumber(now.toISOString())
 
+  const clock = format(locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    ...(is24Hour && { hourCycle: 'h23' }),
+  })
+  // The standard Hindi format keeps "am" and "pm" in English.
+  const time = (instant: string): string =>
+    locale.startsWith('hi')
+      ? clock(instant).replace(/am/i, 'पूर्वाह्न').replace(/pm/i, 'अपराह्न')
+      : clock(instant)
+
   return {
     daysAgo: (instant) => today - dayNumber(instant),
-    time: format(locale, {
-      hour: 'numeric',
-      minute: '2-digit',
-      ...(is24Hour && { hourCycle: 'h23' }),
-    }),
+    time,
     longDate: format(locale, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     shortDate: format(locale, { day: 'numeric', month: 'short' }),
   }

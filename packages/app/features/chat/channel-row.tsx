@@ -5,6 +5,7 @@ import { Facts } from '@saathi/ui/facts'
 import { Row } from '@saathi/ui/row'
 import { YStack } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
+import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake'
 import Users from 'lucide-react-native/icons/users'
 import { memo, type ReactNode } from 'react'
@@ -35,6 +36,7 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps): Reac
   const title = words.title(props.channel)
   const { text, isLive, state } = useChannelPreview(props.channel)
   const when = useWhen(props)
+  const isNarrow = useIsNarrow()
   const isUnread = unreadCount > 0
   const forWard = words.writingFor(props.channel)
   const stateWord = state && t(`chat.state.${state}`)
@@ -44,7 +46,7 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps): Reac
   const row = {
     onPress: () => navigation.navigate('Conversation', { channelId: id }),
     trailing: (
-      <YStack alignItems='flex-end' gap='xxs'>
+      <YStack flexDirection={isNarrow ? 'row' : 'column'} alignItems='flex-end' gap='xxs'>
         <Text size='caption' tone={isUnread ? 'limeText' : 'muted'}>
           {when}
         </Text>

@@ -40,6 +40,7 @@ export function ConversationScreen(): ReactNode {
       subtitle={notes.filter(Boolean).join(' · ')}
       trailing={channel && <HeaderActions channel={channel} />}
       arrival={cursor}
+      focusKey={channel?.id}
     >
       {channel ? (
         <Conversation key={channel.id} channel={channel} cursor={cursor} />

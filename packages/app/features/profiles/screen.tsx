@@ -49,7 +49,7 @@ export function ProfileScreen(): ReactNode {
   }
 
   return (
-    <Page title={query.data?.displayName ?? t('profiles.title')}>
+    <Page title={query.data?.displayName ?? t('profiles.title')} focusKey={query.data?.id}>
       <QueryState query={query}>
         {(profile) => profile && <LoadedProfile profile={profile} />}
       </QueryState>

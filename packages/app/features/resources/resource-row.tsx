@@ -5,6 +5,7 @@ import { Icon } from '@saathi/ui/icon'
 import { Row } from '@saathi/ui/row'
 import { YStack } from '@saathi/ui/stacks'
 import { Text } from '@saathi/ui/text'
+import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import { openBrowserAsync } from 'expo-web-browser'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import Languages from 'lucide-react-native/icons/languages'
@@ -15,6 +16,7 @@ import { useLanguage } from '../../provider/i18n/language'
 
 export function ResourceRow({ resource }: { resource: Resource }): ReactNode {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const [hasFailed, setHasFailed] = useState(false)
   const { name, url, languages } = resource
   const description = useLanguage() === 'hi' ? resource.descriptionHi : resource.description
@@ -34,7 +36,7 @@ export function ResourceRow({ resource }: { resource: Resource }): ReactNode {
         role='link'
         title={name}
         label={`${name}. ${description} ${facts.map(({ label }) => label).join(', ')}`}
-        trailing={<Icon icon={ExternalLink} tone='muted' />}
+        trailing={!isNarrow && <Icon icon={ExternalLink} tone='muted' />}
         onPress={open}
       >
         <Text size='small'>{description}</Text>
