@@ -24,6 +24,7 @@ test('a day of 23 or 25 hours is still one day', () => {
 test('dates are in the reader’s language, and times on the device’s clock', () => {
   const sent = '2026-03-04T10:00:00Z'
   expect(calendarIn('Asia/Kolkata', sent, 'hi-IN').longDate(sent)).toBe('बुधवार, 4 मार्च 2026')
+  expect(calendarIn('Asia/Kolkata', sent, 'hi-IN').time(sent)).toBe('3:30 अपराह्न')
   const settings = { locale: 'en-IN', timeZone: 'Asia/Kolkata', is24Hour: true, now: new Date() }
   expect(createCalendar(settings).time(sent)).toBe('15:30')
 })

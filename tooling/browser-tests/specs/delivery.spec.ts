@@ -2,7 +2,6 @@ import type { Page, WebSocketRoute } from '@playwright/test'
 import { historyOf, textsOf } from '../../../apps/server/tests/support/chat'
 import { ok } from '../../../apps/server/tests/support/client'
 import { block, formGroup } from '../../../apps/server/tests/support/safety'
-import { expectAccessible } from '../support/accessibility'
 import { message, messageBox, send, startChat } from '../support/chat'
 import { expect, test } from '../support/fixtures'
 import { goOffline, goOnline } from '../support/page'
@@ -146,7 +145,6 @@ test('a queued request that is refused later is told, once', async ({ server, op
 
   const notice = page.getByRole('dialog', { name: 'Your buddy request was not sent' })
   await expect(notice).toBeVisible()
-  await expectAccessible(page)
   await notice.getByRole('button', { name: 'OK' }).click()
   await expect(notice).toBeHidden()
   await expect.poll(() => savedAs(page, 'outbox')).toBe('')

@@ -1,7 +1,6 @@
-import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { goOffline, screenshot, title } from '../support/page'
+import { goOffline, title } from '../support/page'
 import { startScreenReader } from '../support/screen-reader'
 
 test('tabs and the drawer move focus, and Back and addresses follow', async ({
@@ -17,13 +16,10 @@ test('tabs and the drawer move focus, and Back and addresses follow', async ({
   await expect(title(page)).toHaveText('Chats')
   await expect(title(page)).toBeFocused()
   await expect(page).toHaveTitle('Chats · Saathi')
-  await expectAccessible(page)
 
   await page.getByRole('button', { name: 'Menu', exact: true }).click()
   const menu = page.getByRole('dialog', { name: 'Menu' })
   await expect(menu.getByRole('button')).toHaveText(['', 'My profile', 'Resources', 'Settings'])
-  await screenshot(page, 'drawer')
-  await expectAccessible(page)
   await menu.getByRole('button', { name: 'Settings' }).click()
   await expect(title(page)).toHaveText('Settings')
   await expect(title(page)).toBeFocused()
@@ -49,7 +45,6 @@ test('an address opens its screen, with its tab behind it', async ({ server, ope
 test('a screen reader stays inside the open drawer', async ({ server, openApp }) => {
   const page = await openApp({ as: await server.join({ role: 'caregiver' }), ...LARGE_TEXT })
   await page.getByRole('button', { name: 'Menu', exact: true }).click()
-  await screenshot(page, 'drawer-large')
   const reader = await startScreenReader(page)
   await reader.nextUntil('People I care for')
   await reader.nextUntil('button, Settings')

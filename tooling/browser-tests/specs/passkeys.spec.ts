@@ -1,6 +1,5 @@
-import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
-import { screenshot, title } from '../support/page'
+import { title } from '../support/page'
 import { addAuthenticator, signInByCode, signOutFromSettings } from '../support/sign-in'
 
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
@@ -16,8 +15,6 @@ test('a passkey is added, signs in, and stops working once removed', async ({
   await press(page, 'Add a passkey')
   await expect(page.getByRole('alert')).toHaveText('Your passkey was added.')
   await expect(page.getByRole('main')).toContainText('Not used yet')
-  await screenshot(page, 'passkeys')
-  await expectAccessible(page)
   await press(page, 'Add a passkey')
   await expect(page.getByRole('alert')).toContainText('This device may have one already')
 

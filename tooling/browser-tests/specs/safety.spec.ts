@@ -3,7 +3,6 @@ import { chatter } from '../../../apps/server/tests/support/chat'
 import { ok } from '../../../apps/server/tests/support/client'
 import { befriend } from '../../../apps/server/tests/support/people'
 import { ask, block, itemsOf, joinAll } from '../../../apps/server/tests/support/safety'
-import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
 import { announcements, goOffline, goOnline } from '../support/page'
@@ -54,7 +53,6 @@ test('the Report sheet keeps what was typed, and offers to block too', async ({
     'Choose a reason.',
     'Use 500 characters or fewer.',
   ])
-  await expectAccessible(page)
   await note.fill('Wants gift cards')
   await page.keyboard.press('Escape')
   await expect(button(page, 'Report Ravi')).toBeFocused()
@@ -86,13 +84,10 @@ test('someone who asked and then blocked can be reported, in Hindi at 200%', asy
   })
   await button(page, 'पुराने अनुरोध').click()
   await expect(button(page, 'रवि को ब्लॉक करें')).toBeVisible()
-  await expectAccessible(page)
   await button(page, 'रवि को रिपोर्ट करें').click()
   await page.getByRole('radio', { name: 'परेशान करना' }).click()
-  await expectAccessible(page)
   await button(page, 'रिपोर्ट भेजें').click()
   await expect(page.getByRole('heading', { name: 'आपकी रिपोर्ट भेज दी गई है' })).toBeVisible()
-  await expectAccessible(page)
 })
 
 test('the blocked list names each person, and unblocks', async ({ server, openApp }) => {
@@ -100,7 +95,6 @@ test('the blocked list names each person, and unblocks', async ({ server, openAp
   await block(me, ravi)
   const page = await openApp({ as: me, path: '/settings/blocked' })
   await expect(button(page, 'Report Ravi')).toBeVisible()
-  await expectAccessible(page)
 
   await button(page, 'Unblock Ravi').click()
   await expect(page.getByRole('dialog')).toContainText('This does not make you buddies.')

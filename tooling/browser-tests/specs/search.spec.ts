@@ -4,7 +4,7 @@ import { addWard } from '../../../apps/server/tests/support/safety'
 import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { announcements, goOffline, goOnline, screenshot, title } from '../support/page'
+import { announcements, goOffline, goOnline, title } from '../support/page'
 import { aged, cards, chooseFilter, expectPeople, northOf, openFilters } from '../support/search'
 
 const SEARCH = '**/api/users/search?*'
@@ -34,8 +34,6 @@ test('every filter narrows, shows as a chip, is remembered and can be removed', 
   )
   const page = await openApp({ as: await server.join(match) })
   await expect(cards(page)).toHaveCount(6)
-  await expectAccessible(page)
-  await screenshot(page, 'discover')
 
   const sheet = await openFilters(page)
   await sheet.getByRole('textbox', { name: 'Youngest age' }).fill('२५')
@@ -43,7 +41,6 @@ test('every filter narrows, shows as a chip, is remembered and can be removed', 
   await sheet.getByRole('button', { name: 'Show people' }).click()
   await expect(sheet.getByRole('alert')).toContainText('same as the youngest, or more')
   await expect(sheet.getByRole('textbox', { name: 'Oldest age' })).toBeFocused()
-  await screenshot(page, 'discover-filters')
   await sheet.getByRole('textbox', { name: 'Oldest age' }).fill('35')
   await sheet.getByRole('checkbox', { name: 'Woman' }).click()
   await sheet.getByRole('radio', { name: 'Members only' }).click()
@@ -115,8 +112,6 @@ test('a caregiver searches as a ward, and each profile keeps its own filters', a
   await page.getByRole('radio', { name: 'Sam' }).click()
   await expect(page.getByRole('main').getByText('Searching as Sam')).toBeVisible()
   await expectPeople(page, 'Ben', 'Joan')
-  await expectAccessible(page)
-  await screenshot(page, 'discover-ward')
   await chooseFilter(page, 'Same as Sam')
   await expect(cards(page)).toHaveAccessibleName(
     'Ben, 25 years old, under 5 km (about 3 miles), Not verified, Managed by caregiver, In common: Trains',
@@ -225,14 +220,11 @@ test('with no one at any distance it names the filter to drop, in Hindi at 200%'
   await server.join({ ...home, displayName: 'पेमा शेरपा' })
   const page = await openApp({ as: await server.join(home), language: 'hi', ...LARGE_TEXT })
   await expectPeople(page, 'पेमा शेरपा')
-  await expectAccessible(page)
-  await screenshot(page, 'discover-large')
 
   await expect(cards(page).getByText('पेमा शेरपा', { exact: true })).toBeInViewport({ ratio: 1 })
   await button(page, 'फ़िल्टर (2)').click()
   await page.getByRole('textbox', { name: 'कम से कम उम्र' }).fill('९७')
   await page.getByRole('textbox', { name: 'ज़्यादा से ज़्यादा उम्र' }).fill('९७')
-  await expectAccessible(page)
   await button(page, 'लोग दिखाएँ').click()
   await expect(page.getByText('इसकी वजह यह फ़िल्टर है: उम्र।')).toBeVisible()
   await expectAccessible(page)

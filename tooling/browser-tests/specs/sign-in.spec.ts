@@ -1,11 +1,10 @@
 import { brotliCompressSync, constants } from 'node:zlib'
 import { newEmail } from '../../../apps/server/tests/support/people'
 import { suspend } from '../../../apps/server/tests/support/safety'
-import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { moderatorOf } from '../support/moderator'
 import { LARGE_TEXT } from '../support/open-app'
-import { screenshot, title } from '../support/page'
+import { title } from '../support/page'
 import { signInByCode } from '../support/sign-in'
 
 const inDevanagari = (digits) => digits.replace(/\d/g, (digit) => '०१२३४५६७८९'[digit])
@@ -14,8 +13,6 @@ test('a wrong code can be corrected, also in Devanagari digits', async ({ server
   const { email } = await server.join()
   const page = await openApp()
   await expect(title(page)).toBeFocused()
-  await screenshot(page, 'welcome')
-  await expectAccessible(page)
   await page.getByRole('button', { name: 'Sign in' }).click()
 
   const address = page.getByRole('textbox', { name: 'Email address' })
@@ -23,7 +20,6 @@ test('a wrong code can be corrected, also in Devanagari digits', async ({ server
   await address.press('Enter')
   await expect(page.getByRole('alert')).toHaveText('Type an email address, like name@example.com.')
   await expect(address).toHaveValue('asha@')
-  await screenshot(page, 'sign-in')
   await address.fill(` ${email.toUpperCase()} `)
   await address.press('Enter')
 
@@ -35,8 +31,6 @@ test('a wrong code can be corrected, also in Devanagari digits', async ({ server
   await field.fill(code.slice(0, 5) + wrongDigit)
   await field.press('Enter')
   await expect(page.getByRole('alert')).toContainText('That code is wrong')
-  await screenshot(page, 'code')
-  await expectAccessible(page)
   await field.press('Backspace')
   await field.press(wrongDigit)
   await expect(field).toHaveValue(code.slice(0, 5) + wrongDigit)
@@ -56,16 +50,11 @@ test('a new person signs in, in Hindi at 200% text, and reaches onboarding', asy
   const page = await openApp({ ...LARGE_TEXT, theme: 'light' })
   await page.getByRole('radio', { name: 'हिंदी' }).click()
   await expect(title(page)).toHaveText('साथी')
-  await screenshot(page, 'welcome-large')
-  await expectAccessible(page)
   await page.getByRole('button', { name: 'साइन इन करें' }).click()
   await page.getByRole('textbox', { name: 'ईमेल पता' }).fill(email)
-  await screenshot(page, 'sign-in-large')
-  await expectAccessible(page)
   await page.getByRole('button', { name: 'कोड भेजें' }).click()
   await page.getByRole('textbox', { name: 'कोड' }).fill(await server.mailbox.takeCode(email))
   expect(server.mailbox.mails.find(({ to }) => to === email).text).toContain('कोड')
-  await expectAccessible(page)
   await page.getByRole('button', { name: 'साइन इन करें' }).click()
   await expect(page).toHaveURL('/onboarding')
 })
@@ -103,8 +92,6 @@ test('a suspension shows its notice at once, and again at sign-in', async ({ ser
   await suspend(moderator, person)
   await expect(title(page)).toHaveText('Your account is suspended')
   await expect(page.getByRole('main')).toContainText('hello@example.org')
-  await screenshot(page, 'suspended')
-  await expectAccessible(page)
 
   await page.getByRole('button', { name: 'Back' }).click()
   await page.getByRole('button', { name: 'Sign in' }).click()

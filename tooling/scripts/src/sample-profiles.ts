@@ -1,33 +1,14 @@
-import { COUNTRIES, type Country } from '@saathi/core/places/countries'
+import { COUNTRIES } from '@saathi/core/places/countries'
 import { todayIn } from '@saathi/core/profiles/age'
-import {
-  type AccountType,
-  DISABILITIES,
-  type Gender,
-  INTERESTS,
-  TALK_PREFERENCES,
-} from '@saathi/core/profiles/codes'
+import type { AccountType, Gender } from '@saathi/core/profiles/codes'
 import { findAccountByEmail, findOrCreateAccount } from '@saathi/queries/accounts'
 import type { Db } from '@saathi/queries/db'
 import { PLACES, type PlaceRow } from '@saathi/queries/places'
 import { changeUser, insertProfile, insertUser } from '@saathi/queries/users'
+import { LABEL, LIVES, NAMES } from './sample-lives'
 
 const CITIES_PER_COUNTRY = 10
 const SAMPLES_PER_CITY = 18
-
-const NAMES: Record<Country, Record<'woman' | 'man', string[]>> = {
-  IN: {
-    woman: ['Asha', 'Meera', 'प्रिया', 'Farah', 'Lakshmi', 'सीमा', 'Gurleen'],
-    man: ['Ravi', 'Imran', 'अमित', 'Karthik', 'Joseph', 'मोहन', 'Dev'],
-  },
-  US: {
-    woman: ['Maya', 'Grace', 'Sofia', 'Keisha', 'Hannah', 'Lin', 'Nora'],
-    man: ['Ben', 'Marcus', 'Diego', 'Sam', 'Tom', 'Omar', 'Eli'],
-  },
-}
-
-const BIO =
-  'This is a sample profile, not a real person.\nयह एक नमूना प्रोफ़ाइल है, कोई असली व्यक्ति नहीं।'
 
 export const sampleEmail = (number: number): string => `sample${number}@example.org`
 
@@ -38,16 +19,9 @@ export const SAMPLE_CITIES: PlaceRow[] = COUNTRIES.flatMap((country) =>
     .slice(0, CITIES_PER_COUNTRY),
 )
 
-/** Steps through a list by a prime, which varies the samples and gives the same ones each time. */
-function pick<Item>(items: readonly Item[], number: number, count: number): Item[] {
-  return [
-    ...new Set(
-      Array.from(
-        { length: count },
-        (_, at) => items[(number * 13 + at * 17) % items.length] as Item,
-      ),
-    ),
-  ]
+/** Goes round a list, which varies the samples and gives the same ones each time. */
+function pick<Item>(items: readonly Item[], number: number): Item {
+  return items[number % items.length] as Item
 }
 
 function roleOf(number: number): AccountType {
@@ -65,16 +39,17 @@ async function addSample(db: Db, number: number, city: PlaceRow): Promise<void> 
     hasDisabilities: boolean,
   ): Omit<Parameters<typeof insertProfile>[1], 'userId'> => {
     const gender: Gender = seed % 2 === 0 ? 'woman' : 'man'
+    const life = pick(LIVES, seed + Math.floor(seed / SAMPLES_PER_CITY))
     return {
-      displayName: `${pick(NAMES[country][gender], seed, 1)} (Sample ${number})`,
+      displayName: `${pick(NAMES[country][gender], Math.floor(seed / 2))} (Sample ${number})`,
       birthDate: `${Number(today.slice(0, 4)) - age}-01-01`,
       ageCheckedOn: today,
       gender,
-      interests: pick(INTERESTS, seed, 4 + (seed % 5)),
-      disabilities: hasDisabilities ? pick(DISABILITIES, seed, 1 + (seed % 2)) : [],
-      talkPreferences: hasDisabilities ? pick(TALK_PREFERENCES, seed, seed % 3) : [],
+      interests: life.interests,
+      disabilities: hasDisabilities ? life.disabilities : [],
+      talkPreferences: hasDisabilities ? life.talkPreferences : [],
       lookingFor: seed % 5 === 0 && role === 'member' ? 'both' : 'friends',
-      bio: BIO,
+      bio: `${life.bio}\n${LABEL}`,
     }
   }
   // Most are in town, and some a band or two away.

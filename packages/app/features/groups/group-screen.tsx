@@ -51,7 +51,7 @@ export function GroupDetailsScreen(): ReactNode {
   const { t } = useTranslation()
   const query = useGroup(useParams<'Group'>().groupId)
   return (
-    <Page title={query.data?.name ?? t('groups.one')} body='flush'>
+    <Page title={query.data?.name ?? t('groups.one')} body='flush' focusKey={query.data?.id}>
       <WaitingBanner />
       <QueryState query={query}>{(group) => <GroupView group={group} />}</QueryState>
     </Page>
