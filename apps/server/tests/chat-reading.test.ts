@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { loadChannels } from '@saathi/api/chat/present'
-import { describe, expect, test, vi } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { chatter, historyOf, refusalOf, textsOf, twoBuddies } from './support/chat'
 import { ok } from './support/client'
 import { befriend, MODERATOR_EMAIL } from './support/people'
+import { countQueries } from './support/queries'
 import { block, caughtUp, formGroup, itemsOf, suspend } from './support/safety'
 import { useServer } from './support/server'
 
@@ -80,11 +81,9 @@ describe('reading', () => {
     await itemsOf(asha, '/channels')
     await ravi.say(directId, 'direct')
 
-    const queries = vi.spyOn(server.db._.session, 'prepareQuery')
-    const listed = await loadChannels(server.db, asha.id)
-    expect(queries).toHaveBeenCalledTimes(2)
-    queries.mockRestore()
-    expect(listed).toMatchObject([
+    const list = () => loadChannels(server.db, asha.id)
+    expect(await countQueries(server.db, list)).toBe(2)
+    expect(await list()).toMatchObject([
       {
         id: directId,
         frozen: false,
