@@ -21,7 +21,9 @@ const CHAT = [
   'Hello! We both like chess. How did you get into it?',
   'My grandfather taught me, on a long train ride.',
   'That is lovely. I play every Sunday. Would you like a game?',
-  'Yes! Is 4 pm good for you?',
+  'Yes, I would! I like to write more than to call.',
+  'Same here. Take all the time you need.',
+  'Thank you. Is 4 pm good for you?',
 ]
 
 const dataDir = mkdtempSync(join(tmpdir(), 'saathi-pictures-'))
@@ -82,7 +84,7 @@ try {
   }
   await say(CHAT)
   await save('overview', '#9EF9FE', [...first, await shoot({ as, path }, '4 pm')])
-  await say(['नमस्ते! शतरंज खेलें?', 'हाँ, रविवार को।'])
+  await say(['नमस्ते! शतरंज खेलें?', 'हाँ, रविवार को।', 'चार बजे ठीक है?', 'हाँ, ठीक है। तब मिलते हैं!'])
   await save('large-text', '#003239', [...firstLarge, await shoot({ ...large, path }, 'रविवार')])
   for (const { socket } of devices) socket.close()
 } finally {

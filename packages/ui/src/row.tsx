@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   tight: { gap: space.xxs },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: space.lg },
   flush: { paddingHorizontal: 0 },
 })

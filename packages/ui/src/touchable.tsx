@@ -69,7 +69,8 @@ export function Touchable({ role = 'button', ref, ...props }: TouchableProps): R
     <Pressable
       ref={target}
       aria-label={isLabelText ? undefined : props.label}
-      aria-busy={props.isBusy}
+      // A browser's reader would say "not busy" after the name.
+      aria-busy={Platform.OS === 'web' ? props.isBusy || undefined : props.isBusy}
       aria-expanded={props.isExpanded}
       disabled={props.isDisabled}
       onPress={press}

@@ -8,7 +8,7 @@ import { TYPED } from './world'
 const HINDI_BASICS: Basics = {
   accountType: 'सदस्य',
   country: 'भारत',
-  city: ['इंदौर', 'इंदौर, मध्य प्रदेश'],
+  city: ['नागपुर', 'नागपुर, महाराष्ट्र'],
   birthDate: ['५', 'मई', '१९९५'],
   name: 'किरण',
   gender: 'पुरुष',

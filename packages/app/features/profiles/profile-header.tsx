@@ -4,6 +4,7 @@ import { Spoken } from '@saathi/ui/spoken'
 import { Wrap, YStack } from '@saathi/ui/stacks'
 import { Tag } from '@saathi/ui/tag'
 import { Text } from '@saathi/ui/text'
+import { useIsNarrow } from '@saathi/ui/use-text-scale'
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
 import Camera from 'lucide-react-native/icons/camera'
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake'
@@ -31,6 +32,7 @@ export function ProfileHeader({
 }: ProfileHeaderProps): ReactNode {
   const { t } = useTranslation()
   const words = usePersonWords()
+  const isNarrow = useIsNarrow()
   const { displayName: name, verified, managedByCaregiver, distanceBand } = profile
   const uri = photoUri ?? (profile.largePhotoUrl && assetUrl(profile.largePhotoUrl))
   const description = profile.photoDescription || t('profiles.photoOf', { name })
@@ -54,7 +56,7 @@ export function ProfileHeader({
             </Text>
           )}
           <Text tone='muted' textAlign='center'>
-            {facts.join(' · ')}
+            {facts.join(isNarrow ? '\n' : ' · ')}
           </Text>
           <Wrap justifyContent='center' maxWidth='100%'>
             {verified && (
