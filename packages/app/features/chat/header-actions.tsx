@@ -8,7 +8,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '../../navigation/hooks'
 import { CallButtons } from '../calls/call-buttons'
-import { PersonActions } from './person-actions'
+import { PersonOptions } from './person-options'
 import { useChatWords } from './use-chat-words'
 import { useIsClosed } from './use-is-closed'
 
@@ -39,7 +39,7 @@ export function HeaderActions({ channel }: { channel: Channel }): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={title} onClose={close}>
-        <YStack gap='sm'>{buddy && <PersonActions person={buddy} onDone={close} />}</YStack>
+        <YStack gap='sm'>{buddy && <PersonOptions person={buddy} onDone={close} />}</YStack>
       </Sheet>
     </>
   )

@@ -1,15 +1,13 @@
 import type { Group } from '@saathi/core/groups/schemas'
 import type { Person } from '@saathi/core/people/schemas'
-import { Button } from '@saathi/ui/button'
 import { Sheet } from '@saathi/ui/sheet'
 import { YStack } from '@saathi/ui/stacks'
 import UserMinus from 'lucide-react-native/icons/user-minus'
-import UserRound from 'lucide-react-native/icons/user-round'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PersonRow } from '../../components/person-row'
 import { usePersonWords } from '../../components/use-person-words'
-import { useAppNavigation } from '../../navigation/hooks'
+import { ViewProfileButton } from '../../components/view-profile-button'
 import { useMe } from '../../stores/session'
 import { SafetyActions } from '../safety/safety-actions'
 import { RemovalButton } from './removal-button'
@@ -17,7 +15,6 @@ import { RemovalButton } from './removal-button'
 /** One stop for each member. Pressing it opens what can be done about them. */
 export function MemberRow({ group, member }: { group: Group; member: Person }): ReactNode {
   const { t } = useTranslation()
-  const navigation = useAppNavigation()
   const me = useMe()
   const name = usePersonWords().name(member)
   const [isOpen, setIsOpen] = useState(false)
@@ -26,11 +23,6 @@ export function MemberRow({ group, member }: { group: Group; member: Person }): 
 
   if (member.userId === me.id)
     return <PersonRow person={member} detail={t(isOwner ? 'groups.youOwn' : 'common.you')} />
-
-  function openProfile(): void {
-    close()
-    navigation.navigate('Profile', { profileId: member.id })
-  }
 
   const removal = {
     label: t('groups.remove'),
@@ -48,14 +40,7 @@ export function MemberRow({ group, member }: { group: Group; member: Person }): 
       />
       <Sheet isOpen={isOpen} title={name} onClose={close}>
         <YStack gap='sm'>
-          {member.hasProfile && (
-            <Button
-              variant='secondary'
-              icon={UserRound}
-              label={t('common.viewProfile')}
-              onPress={openProfile}
-            />
-          )}
+          <ViewProfileButton person={member} onLeave={close} />
           <SafetyActions person={member} />
           {group.ownerId === me.id && (
             <RemovalButton

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { DetailRow } from '../profiles/detail-row'
 import { ProfileView } from '../profiles/profile-view'
 import { draftSchema } from './draft'
-import type { Onboarding } from './use-onboarding'
+import type { Onboarding } from './use-questionnaire'
 
 export function Preview({ draft, correct }: Onboarding): ReactNode {
   const { t } = useTranslation()

@@ -22,7 +22,7 @@ import { InterestsField } from '../profile-fields/interests-field'
 import { LocationField } from '../profile-fields/location-field'
 import { NameField } from '../profile-fields/name-field'
 import { Controlled } from '../profiles/controlled'
-import type { Onboarding } from './use-onboarding'
+import type { Onboarding } from './use-questionnaire'
 
 function PlaceQuestion({ form, draft, next }: Onboarding): ReactNode {
   return (

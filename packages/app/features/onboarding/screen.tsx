@@ -16,7 +16,7 @@ import { QUESTIONS } from './questions'
 import { StepBar } from './step-bar'
 import { OPTIONAL_STEPS, partOf, type Step } from './steps'
 import { useDraftWards } from './use-draft-wards'
-import { type Onboarding, useOnboarding } from './use-onboarding'
+import { type Onboarding, useQuestionnaire } from './use-questionnaire'
 import { WardList } from './ward-list'
 
 const BODIES = { ...QUESTIONS, wards: WardList, preview: Preview, rules: CommunityRules }
@@ -50,7 +50,7 @@ function Footer({ step, draft, uploaded, failure, ...onboarding }: Onboarding): 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation()
   const app = APP_NAME[useLanguage()]
-  const onboarding = useOnboarding()
+  const onboarding = useQuestionnaire()
   const wards = useDraftWards(onboarding.form)
   const { step, steps } = onboarding
   // Three short counts are less daunting than one long one.

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { newId } from '../../utils/new-id'
 import { toWardDraft, type WardDraft } from '../wards/ward-draft'
 import type { DraftWard } from './draft'
-import type { OnboardingForm } from './use-onboarding'
+import type { OnboardingForm } from './use-questionnaire'
 
 export type DraftWards = {
   /** The ward whose form is showing, as it was when the form opened. */

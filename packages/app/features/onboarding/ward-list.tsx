@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next'
 import { wardFormSchema } from '../wards/ward-draft'
 import type { DraftWard } from './draft'
 import type { DraftWards } from './use-draft-wards'
-import type { Onboarding } from './use-onboarding'
+import type { Onboarding } from './use-questionnaire'
 
 export function WardList({ form, draft, wards }: Onboarding & { wards: DraftWards }): ReactNode {
   const { t } = useTranslation()

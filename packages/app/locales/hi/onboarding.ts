@@ -4,7 +4,7 @@ export const onboarding: Translation<'onboarding'> = {
   step: {
     basics: 'ज़रूरी जानकारी: {{total}} में से {{number}}',
     extras: 'आपके बारे में और: {{total}} में से {{number}}। यह ज़रूरी नहीं है।',
-    finish: 'आख़िरी चरण: {{total}} में से {{number}}',
+    finish: 'आखिरी चरण: {{total}} में से {{number}}',
   },
   skip: 'अभी छोड़ें',
   backToPreview: 'मेरी प्रोफ़ाइल पर लौटें',

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { discardMessage, retryMessage } from '../engine/actions'
 import type { ChatItem } from '../engine/items'
-import { PersonActions } from '../person-actions'
+import { PersonOptions } from '../person-options'
 import { useChatWords } from '../use-chat-words'
 import { useReadAloud } from './use-read-aloud'
 
@@ -57,7 +57,7 @@ export function MessageSheet(props: MessageSheetProps): ReactNode {
         <Button {...reading.button} />
         <FieldError message={reading.error} />
         {item.state === 'not_sent' && <UnsentActions {...props} />}
-        {!item.isMine && item.sender && <PersonActions person={item.sender} onDone={onClose} />}
+        {!item.isMine && item.sender && <PersonOptions person={item.sender} onDone={onClose} />}
       </YStack>
     </Sheet>
   )

@@ -37,7 +37,7 @@ function firstProgress(): Progress {
   return { draft, step: reachableStep(draft, saved?.step ?? 'account-type') }
 }
 
-export function useOnboarding(): Onboarding {
+export function useQuestionnaire(): Onboarding {
   const [first] = useState(firstProgress)
   const [filter] = useState(createProgressFilter)
   const [{ step, isCorrecting }, setPlace] = useState({ step: first.step, isCorrecting: false })

@@ -1,0 +1,29 @@
+import type { Person } from '@saathi/core/people/schemas'
+import { Button } from '@saathi/ui/button'
+import UserRound from 'lucide-react-native/icons/user-round'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAppNavigation } from '../navigation/hooks'
+
+type ViewProfileButtonProps = { person: Person; onLeave: () => void }
+
+/** For a sheet, which `onLeave` closes. It is absent for someone whose profile cannot be seen. */
+export function ViewProfileButton({ person, onLeave }: ViewProfileButtonProps): ReactNode {
+  const { t } = useTranslation()
+  const navigation = useAppNavigation()
+  if (!person.hasProfile) return null
+
+  function openProfile(): void {
+    onLeave()
+    navigation.navigate('Profile', { profileId: person.id })
+  }
+
+  return (
+    <Button
+      variant='secondary'
+      icon={UserRound}
+      label={t('common.viewProfile')}
+      onPress={openProfile}
+    />
+  )
+}
