@@ -6,9 +6,9 @@ import {
   expectConnected,
   expectMedia,
   openBuddies,
-  press,
 } from '../support/calls'
 import { expect, test } from '../support/fixtures'
+import { press } from '../support/page'
 import { startScreenReader } from '../support/screen-reader'
 
 test('7. Verification timer: the call ends itself at 60 seconds and both are asked to confirm', async ({

@@ -10,13 +10,12 @@ import {
   expectConnected,
   expectMedia,
   openBuddies,
-  press,
   soundsPlaying,
 } from '../support/calls'
 import { RELAY_TO_LOOPBACK, startCoturn } from '../support/coturn'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { goOffline } from '../support/page'
+import { goOffline, press } from '../support/page'
 
 async function holdVoiceAndVideoCalls(asha: Page, ravi: Page, isAllRelayed: boolean) {
   await press(asha, 'Voice call')

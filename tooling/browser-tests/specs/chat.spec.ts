@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test'
 import { ok } from '../../../apps/server/tests/support/client'
 import { befriend } from '../../../apps/server/tests/support/people'
 import { addWard, ask, block, formGroup } from '../../../apps/server/tests/support/safety'
@@ -6,10 +5,7 @@ import { expectAccessible } from '../support/accessibility'
 import { message, messageBox, send, startChat } from '../support/chat'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT, setTextScale } from '../support/open-app'
-import { goOffline, goOnline, title } from '../support/page'
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
+import { button, goOffline, goOnline, title } from '../support/page'
 
 test('an empty chat shows how they talk, and an opener fills the box without sending', async ({
   server,

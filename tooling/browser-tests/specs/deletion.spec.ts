@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { expect, test } from '../support/fixtures'
-import { title } from '../support/page'
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
+import { press, title } from '../support/page'
 
 test('a person downloads their data, deletes their account and restores it', async ({
   server,

@@ -3,13 +3,11 @@ import { itemsOf } from '../../../apps/server/tests/support/safety'
 import { message, startChat } from '../support/chat'
 import { expect, test } from '../support/fixtures'
 import { keyboardOf } from '../support/keyboard'
-import { announcements, title } from '../support/page'
+import { announcements, button, title } from '../support/page'
 import { startScreenReader } from '../support/screen-reader'
 import { cards, northOf } from '../support/search'
 
 declare const keysPressed: string[]
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 
 /** Gives the way to read the keys pressed from now on. */
 async function recordKeys(page: Page) {

@@ -1,9 +1,8 @@
 import { ok } from '../../../apps/server/tests/support/client'
 import { befriend } from '../../../apps/server/tests/support/people'
 import { formGroup, itemsOf } from '../../../apps/server/tests/support/safety'
-import { press } from '../support/calls'
 import { expect, test } from '../support/fixtures'
-import { goOffline, goOnline, title } from '../support/page'
+import { goOffline, goOnline, press, title } from '../support/page'
 
 test('a group is made, joined, chatted in and left', async ({ server, openApp }) => {
   const people = await Promise.all([

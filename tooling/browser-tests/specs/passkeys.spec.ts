@@ -1,8 +1,6 @@
 import { expect, test } from '../support/fixtures'
-import { title } from '../support/page'
+import { press, title } from '../support/page'
 import { addAuthenticator, signInByCode, signOutFromSettings } from '../support/sign-in'
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
 
 test('a passkey is added, signs in, and stops working once removed', async ({
   server,

@@ -2,7 +2,7 @@ import { ok } from '../../../apps/server/tests/support/client'
 import { HEIC, putPhoto, redBlue, taggedJpeg } from '../../../apps/server/tests/support/pictures'
 import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
-import { goOffline, goOnline, title } from '../support/page'
+import { goOffline, goOnline, press, title } from '../support/page'
 
 const FULL_PROFILE = {
   displayName: 'किरण वर्मा',
@@ -12,7 +12,6 @@ const FULL_PROFILE = {
   bio: 'नमस्ते\nमुझे क्रिकेट और हिंदी फ़िल्में पसंद हैं',
 }
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
 const open = (page, name) => page.getByRole('button', { name }).click()
 const meOf = (person) => ok(person.get('/users/me'))
 

@@ -10,11 +10,9 @@ import {
 } from '../../../apps/server/tests/support/safety'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { goOffline, goOnline, title } from '../support/page'
+import { button, goOffline, goOnline, title } from '../support/page'
 
 const named = (displayName: string) => ({ displayName })
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 const sections = (page: Page) => page.getByRole('main').getByRole('heading', { level: 2 })
 
 test('requests arrive live, and are accepted, declined and cancelled', async ({

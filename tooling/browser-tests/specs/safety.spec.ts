@@ -1,14 +1,12 @@
-import type { Page } from '@playwright/test'
 import { chatter } from '../../../apps/server/tests/support/chat'
 import { ok } from '../../../apps/server/tests/support/client'
 import { befriend } from '../../../apps/server/tests/support/people'
 import { ask, block, itemsOf, joinAll } from '../../../apps/server/tests/support/safety'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { announcements, goOffline, goOnline } from '../support/page'
+import { announcements, button, goOffline, goOnline } from '../support/page'
 
 const RAVI = { displayName: 'Ravi' }
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 
 test('a block made offline holds at once, and is sent later', async ({ server, openApp }) => {
   const [me, ravi] = await joinAll(server, {}, RAVI)

@@ -1,14 +1,12 @@
-import type { Page } from '@playwright/test'
 import { ok } from '../../../apps/server/tests/support/client'
 import { addWard } from '../../../apps/server/tests/support/safety'
 import { expectAccessible } from '../support/accessibility'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { announcements, goOffline, goOnline, title } from '../support/page'
+import { announcements, button, goOffline, goOnline, title } from '../support/page'
 import { aged, cards, chooseFilter, expectPeople, northOf, openFilters } from '../support/search'
 
 const SEARCH = '**/api/users/search?*'
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 
 test('every filter narrows, shows as a chip, is remembered and can be removed', async ({
   server,

@@ -1,9 +1,7 @@
 import { addWard, itemsOf } from '../../../apps/server/tests/support/safety'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { title } from '../support/page'
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
+import { press, title } from '../support/page'
 
 test('a caregiver adds, edits, searches for and removes a ward', async ({ server, openApp }) => {
   const caregiver = await server.join({ role: 'caregiver' })

@@ -63,10 +63,6 @@ export function callScreen(page: Page): Locator {
   return page.getByRole('dialog', { name: /^(Call|कॉल)$/ })
 }
 
-export function press(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click()
-}
-
 export async function expectConnected(...pages: Page[]): Promise<void> {
   for (const page of pages) await expect(callScreen(page).getByText('Connected')).toBeVisible()
 }

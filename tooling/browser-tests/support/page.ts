@@ -6,6 +6,14 @@ export function title(page: Page): Locator {
   return page.getByRole('heading', { level: 1 })
 }
 
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true })
+}
+
+export function press(page: Page, name: string | RegExp): Promise<void> {
+  return button(page, name).click()
+}
+
 /** What the app has announced to screen readers in the last few seconds. */
 export function announcements(page: Page): Locator {
   return page.locator('[data-announcer]')
