@@ -2,14 +2,19 @@ import { type ReactNode, useEffect, useRef } from 'react'
 import { type NativeScrollEvent, ScrollView, View } from 'react-native'
 import type { ListProps } from './list'
 import { space } from './theme/metrics'
+import { useDrawnCount } from './use-drawn-count'
 
 function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentSize.height - contentOffset.y < layoutMeasurement.height * 2
 }
 
-/** Every loaded row is on the page: recycled rows would reach Tab and readers out of order. */
+/**
+ * Every loaded row is on the page: recycled rows would reach Tab and readers out of order, and
+ * `content-visibility` takes far rows out of the browser's accessibility tree.
+ */
 export function List<Item>({ items, keyOf, renderItem, ...props }: ListProps<Item>): ReactNode {
   const scroll = useRef<ScrollView>(null)
+  const count = useDrawnCount(items.map(keyOf))
   useEffect(() => {
     scroll.current?.scrollTo({ y: 0, animated: false })
   }, [props.scrollKey])
@@ -18,7 +23,9 @@ export function List<Item>({ items, keyOf, renderItem, ...props }: ListProps<Ite
     <ScrollView
       ref={scroll}
       scrollEventThrottle={100}
-      onScroll={(event) => isNearEnd(event.nativeEvent) && props.onEndReached?.()}
+      onScroll={(event) =>
+        count === items.length && isNearEnd(event.nativeEvent) && props.onEndReached?.()
+      }
       contentContainerStyle={{ flexGrow: 1, paddingBottom: space.lg }}
     >
       {props.header}
@@ -26,10 +33,8 @@ export function List<Item>({ items, keyOf, renderItem, ...props }: ListProps<Ite
         props.empty
       ) : (
         <View role='list' aria-label={props.label}>
-          {items.map((item, index) => (
-            <View key={keyOf(item)} role='listitem'>
-              {renderItem(item, index)}
-            </View>
+          {items.slice(0, count).map((item, index) => (
+            <li key={keyOf(item)}>{renderItem(item, index)}</li>
           ))}
         </View>
       )}

@@ -7,6 +7,7 @@ import {
 } from 'react'
 import { END_SLACK } from './theme/metrics'
 import type { TranscriptProps } from './transcript'
+import { useDrawnCount } from './use-drawn-count'
 
 /** A row's place goes by its lower edge, as a day heading may come and go at its top. */
 type Anchor = { row: HTMLElement; offset: number }
@@ -42,6 +43,11 @@ export function Transcript<Item>({
   const list = useRef<HTMLUListElement>(null)
   const isAtEnd = useRef(props.startIndex === undefined)
   const anchor = useRef<Anchor>(undefined)
+  const isWhole = useRef(false)
+  // At first, rows are drawn from the newest up and the header last. Earlier pages come whole,
+  // or there would be too little above the reader's place to hold it still.
+  const fromStart = items.length - (isWhole.current ? 0 : (props.startIndex ?? items.length))
+  const first = items.length - useDrawnCount(items.map(keyOf).reverse(), fromStart)
 
   function notePlace(): void {
     if (!box.current?.clientHeight || !list.current) return
@@ -69,7 +75,7 @@ export function Transcript<Item>({
   }))
 
   useLayoutEffect(() => {
-    const start = list.current?.children[props.startIndex ?? -1]
+    const start = list.current?.children[(props.startIndex ?? -1) - first]
     if (start instanceof HTMLElement) anchor.current = { row: start, offset: start.offsetHeight }
     const observer = new ResizeObserver(keepPlace)
     for (const part of [box.current, box.current?.firstElementChild]) {
@@ -77,15 +83,18 @@ export function Transcript<Item>({
     }
     return () => observer.disconnect()
   }, [])
-  useLayoutEffect(keepPlace, [items])
+  useLayoutEffect(keepPlace, [items, first])
+  useLayoutEffect(() => {
+    isWhole.current = first === 0
+  }, [first])
 
   return (
     <div ref={box} onScroll={notePlace} style={boxStyle}>
       <div style={{ marginTop: 'auto' }}>
-        {props.header}
+        {first === 0 && props.header}
         <ul ref={list} aria-label={props.label} onKeyDown={moveByArrow} style={listStyle}>
-          {items.map((item, index) => (
-            <li key={keyOf(item)}>{renderItem(item, index)}</li>
+          {items.slice(first).map((item, index) => (
+            <li key={keyOf(item)}>{renderItem(item, first + index)}</li>
           ))}
         </ul>
         {props.footer}

@@ -65,6 +65,7 @@ test('a long chat opens at the first unread, and history loads without a jump', 
   await expect(message(page, 'Ravi: new 2,')).toBeFocused()
 
   const earlier = page.getByRole('button', { name: 'Show earlier messages' })
+  await expect(earlier).toBeAttached()
   const oldestText = await message(page, /^Ravi: old/)
     .first()
     .getByText(/^old \d+$/)

@@ -17,7 +17,7 @@ import { STATE_ICONS } from './messages/state-icons'
 import { useChannelPreview } from './use-channel-preview'
 import { useChatWords } from './use-chat-words'
 
-type ChannelRowProps = { channel: Channel; calendar: Calendar }
+type ChannelRowProps = { channel: Channel; calendar: Calendar; blocked: ReadonlySet<string> }
 
 function useWhen({ channel, calendar }: ChannelRowProps): string | undefined {
   const { t } = useTranslation()
@@ -34,7 +34,7 @@ export const ChannelRow = memo(function ChannelRow(props: ChannelRowProps): Reac
   const navigation = useAppNavigation()
   const words = useChatWords()
   const title = words.title(props.channel)
-  const { text, isLive, state } = useChannelPreview(props.channel)
+  const { text, isLive, state } = useChannelPreview(props.channel, props.blocked)
   const when = useWhen(props)
   const isNarrow = useIsNarrow()
   const isUnread = unreadCount > 0

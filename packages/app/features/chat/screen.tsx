@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { Page } from '../../components/page'
 import { QueryFallback, RetryBanner } from '../../components/query-state'
 import { useAppNavigation } from '../../navigation/hooks'
+import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
 import { ChannelRow } from './channel-row'
 import { useChannels } from './engine/use-channels'
 import { useCalendar } from './use-calendar'
@@ -34,13 +35,14 @@ export function ChatsScreen(): ReactNode {
   const { t } = useTranslation()
   const channels = useChannels()
   const calendar = useCalendar()
+  const blocked = useBlockedUserIds()
   return (
     <Page title={t('navigation.Chats')} body='fixed'>
       <List
         label={t('navigation.Chats')}
         items={channels.data ?? []}
         keyOf={(channel) => channel.id}
-        renderItem={(channel) => <ChannelRow channel={channel} calendar={calendar} />}
+        renderItem={(channel) => <ChannelRow {...{ channel, calendar, blocked }} />}
         header={<RetryBanner query={channels} />}
         empty={channels.data ? <NoChats /> : <QueryFallback query={channels} />}
       />

@@ -1,12 +1,11 @@
 import type { Channel } from '@saathi/core/chat/schemas'
 import { useTranslation } from 'react-i18next'
 import { useMe } from '../../stores/session'
-import { useBlockedUserIds } from '../blocks/use-hidden-user-ids'
 import { useUnsentState } from './engine/actions'
 import { useDraft } from './engine/drafts'
 import { useTypingUserIds } from './engine/typing'
 import { useChatWords } from './use-chat-words'
-import { useIsClosed } from './use-is-closed'
+import { isClosed } from './use-is-closed'
 
 /** Enough for two lines. A screen reader would otherwise read a whole letter in the list. */
 const PREVIEW = /^.{0,100}[\p{L}\p{M}]{0,20}/u
@@ -25,19 +24,17 @@ function shorten(text: string): string {
 }
 
 /** The line under a chat's name: the most recent thing that happened in it. */
-export function useChannelPreview(channel: Channel): ChannelPreview {
+export function useChannelPreview(channel: Channel, blocked: ReadonlySet<string>): ChannelPreview {
   const { t } = useTranslation()
   const words = useChatWords()
   const me = useMe()
-  const blocked = useBlockedUserIds()
-  const isClosed = useIsClosed(channel)
   const draft = useDraft(channel.id).trim()
   const unsent = useUnsentState(channel.id) ?? undefined
   const isTyping = useTypingUserIds(channel.id).some((userId) => !blocked.has(userId))
   const { lastMessage: last, buddy } = channel
   const quiet = (text: string): ChannelPreview => ({ text, isLive: false, state: unsent })
 
-  if (isClosed) return quiet(t('chat.closed'))
+  if (isClosed(channel, blocked)) return quiet(t('chat.closed'))
   if (isTyping) return { text: t('chat.typing'), isLive: true, state: unsent }
   if (draft && channel.unreadCount === 0)
     return quiet(shorten(t('chat.list.draft', { text: draft })))
