@@ -42,3 +42,10 @@ test('a copy whose reload failed comes back as plain content', () => {
   )
   expect(state).toMatchObject({ data: 'ककक', status: 'success', error: null })
 })
+
+test('of a long paged list it keeps the first pages, with their cursors', () => {
+  const numbers = Array.from({ length: 25 }, (_, at) => at)
+  const data = { pages: numbers, pageParams: numbers.map(String) }
+  const [{ state }] = kept([query('search', 1, 0, { data })], 2000)
+  expect(state.data).toEqual({ pages: [0, 1, 2], pageParams: ['0', '1', '2'] })
+})

@@ -5,7 +5,7 @@ import { List } from '@saathi/ui/list'
 import { YStack } from '@saathi/ui/stacks'
 import { useIsCramped, useIsShort } from '@saathi/ui/use-text-scale'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
-import { type ReactNode, useRef, useState } from 'react'
+import { type ReactNode, startTransition, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { View } from 'react-native'
 import { Page } from '../../components/page'
@@ -41,6 +41,8 @@ export function SearchScreen(): ReactNode {
   const firstPage = query.data?.pages[0]
   const isEmpty = cards.length === 0 && !query.hasNextPage
 
+  const openFilters = (): void => startTransition(() => setIsFiltering(true))
+
   /** For a control that goes away with the change that it makes. */
   function changeAndRefocus(next: Filters): void {
     setFilters(next)
@@ -54,7 +56,7 @@ export function SearchScreen(): ReactNode {
       icon={SlidersHorizontal}
       isSmall={isCramped}
       label={isCramped && total > 0 ? t('search.filtersCount', { total }) : t('search.filters')}
-      onPress={() => setIsFiltering(true)}
+      onPress={openFilters}
     />
   )
   const subtitle = wardName
@@ -70,7 +72,7 @@ export function SearchScreen(): ReactNode {
             searcher={searcher}
             summary={summary}
             onChange={changeAndRefocus}
-            onOpenSheet={() => setIsFiltering(true)}
+            onOpenSheet={openFilters}
           />
         )}
       </YStack>

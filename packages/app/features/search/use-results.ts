@@ -2,11 +2,14 @@ import type { Card } from '@saathi/core/people/schemas'
 import { searchRoute } from '@saathi/core/search/routes'
 import { type SearchPage, toSearchQuery } from '@saathi/core/search/schemas'
 import {
+  hashKey,
   type InfiniteData,
   type UseInfiniteQueryResult,
   useInfiniteQuery,
 } from '@tanstack/react-query'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
+import { FRESH_MS, queryClient } from '../../provider/query/client'
+import { firstPages } from '../../provider/query/first-pages'
 import { useMe } from '../../stores/session'
 import { callApi } from '../../utils/api'
 import { useHiddenUserIds } from '../blocks/use-hidden-user-ids'
@@ -19,19 +22,29 @@ export type Results = {
   key: string
 }
 
+function keepFirstPages(queryHash: string): void {
+  const query = queryClient.getQueryCache().get(queryHash)
+  query?.setState({ data: firstPages(query.state.data) })
+}
+
 /** Each search has a cache entry of its own, so a slow answer can never replace a newer one. */
 export function useResults({ filters, wardId }: Searcher): Results {
   const asked = { ...toSearchQuery(filters), actingForWardId: wardId }
   // Saved results from before a move would show people and distances of the old place.
   const { placeId } = useMe()
   const hiddenUserIds = useHiddenUserIds()
+  const queryKey = ['search', placeId, asked]
   const query = useInfiniteQuery({
-    queryKey: ['search', placeId, asked],
+    queryKey,
     initialPageParam: '',
     queryFn: ({ pageParam, signal }) =>
       callApi(searchRoute, { query: { ...asked, cursor: pageParam || undefined }, signal }),
     getNextPageParam: (page) => page.nextCursor,
+    // A reload asks for every page again, so a long list is reloaded less often.
+    staleTime: ({ state }) => FRESH_MS * (state.data?.pages.length ?? 1),
   })
+  const queryHash = hashKey(queryKey)
+  useEffect(() => () => keepFirstPages(queryHash), [queryHash])
 
   const cards = useMemo(() => {
     const all = query.data?.pages.flatMap((page) => page.items) ?? []

@@ -1,7 +1,8 @@
 import { QueryClient } from '@tanstack/react-query'
 import { hasErrorCode } from '../../utils/api-error'
 
-export const CACHE_LIFE_MS = 14 * 24 * 60 * 60 * 1000
+export const FRESH_MS = 30_000
+const CACHE_LIFE_MS = 14 * 24 * 60 * 60 * 1000
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,7 +14,7 @@ declare module '@tanstack/react-query' {
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      staleTime: 30_000,
+      staleTime: FRESH_MS,
       gcTime: CACHE_LIFE_MS,
       retry: (failures, error) =>
         failures < 1 && hasErrorCode(error, 'no_answer', 'internal', 'unavailable'),

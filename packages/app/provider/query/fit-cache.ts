@@ -1,22 +1,27 @@
 import type { PersistedClient } from '@tanstack/react-query-persist-client'
+import { firstPages } from './first-pages'
 
 /**
  * The cache as JSON of about `maxLength` characters at most, keeping what was loaded last. Each
  * query is saved as a success: a failed reload leaves the copy from before.
  */
-export function fitCache(cache: PersistedClient, maxLength: number): string {
+export function fitCache({ clientState, ...envelope }: PersistedClient, maxLength: number): string {
   let room = maxLength
-  const queries = cache.clientState.queries
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    }))
+  const queries = [...clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const length = JSON.stringify(query).length + 1
-      if (length > room) return false
-      room -= length
+    .map(({ state, ...query }) => {
+      const success = { status: 'success', error: null, fetchFailureReason: null }
+      return JSON.stringify({
+        ...query,
+        state: { ...state, ...success, data: firstPages(state.data) },
+      })
+    })
+    .filter(({ length }) => {
+      if (length + 1 > room) return false
+      room -= length + 1
       return true
     })
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } })
+  // The queries are JSON already, and writing them a second time would double the work.
+  const start = JSON.stringify(envelope).slice(0, -1)
+  return `${start},"clientState":{"mutations":[],"queries":[${queries.join()}]}}`
 }
