@@ -10,6 +10,8 @@ catalog:
   "@electric-sql/pglite": 0.6.4
   "@expo-google-fonts/inter": ^0.4.3
   "@expo-google-fonts/noto-sans-devanagari": ^0.4.2
+  "@fontsource/inter": ^5.3.2
+  "@fontsource/noto-sans-devanagari": ^5.3.0
   "@expo/metro-runtime": ~57.0.19
   "@fastify/compress": ^9.4.3
   "@fastify/helmet": ^13.2.1
@@ -87,7 +89,8 @@ catalog:
   jest: ^29.7.0
   jest-expo: ~57.0.6
   lan-network: ^0.2.1
-  lucide-react-native: ^1.89.0
+  lucide-react: 1.89.0
+  lucide-react-native: 1.89.0
   nodemailer: ^11.4.4
   p-limit: ^7.3.3
   p-timeout: ^6.1.4

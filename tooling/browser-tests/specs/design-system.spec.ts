@@ -8,7 +8,7 @@ test('the first screen shows while no font has arrived, and works by keyboard', 
 }) => {
   const page = await openApp({
     path: 'about:blank',
-    prepare: (page) => page.route('**/*.ttf', () => undefined),
+    prepare: (page) => page.route('**/*.woff2', () => undefined),
   })
   await page.goto('/', { waitUntil: 'commit' })
   await expect(title(page)).toBeFocused()

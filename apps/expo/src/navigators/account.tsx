@@ -1,20 +1,27 @@
 import { AccountProvider } from '@saathi/app/provider/account'
+import { keepAppOffline } from '@saathi/app/provider/account/offline-copy'
 import { SignedInProvider } from '@saathi/app/provider/signed-in'
 import { useSession } from '@saathi/app/stores/session'
 import { type ReactNode, useEffect } from 'react'
 import { Container } from './container'
 import { DrawerNavigator } from './drawer'
 import { mainLinks } from './links'
-import { coreScreens, gateScreens } from './screens'
+import { coreScreens, gateScreens, type LinkedScreen } from './screens'
 import { ScreenStack } from './stack'
 
-async function preloadCoreScreens(): Promise<void> {
-  for (const { component } of coreScreens) await component.preload()
-  performance.mark('core-screens-loaded')
+/** The offline copy comes last, as on a slow network it would hold up the screens needed now. */
+async function preload(screens: LinkedScreen[]): Promise<void> {
+  try {
+    for (const { component } of screens) await component.preload()
+  } catch {
+    // A screen that could not be fetched now is fetched when it is opened.
+  }
+  keepAppOffline()
 }
 
 function Gate({ name }: { name: keyof typeof gateScreens }): ReactNode {
   const screen = gateScreens[name]
+  useEffect(() => void preload([screen]), [screen])
   return (
     <Container links={{ config: { screens: { [name]: screen.path } } }}>
       <ScreenStack screens={{ [name]: screen }} />
@@ -23,10 +30,7 @@ function Gate({ name }: { name: keyof typeof gateScreens }): ReactNode {
 }
 
 function Main(): ReactNode {
-  useEffect(() => {
-    // A screen that could not be fetched now is fetched when it is opened.
-    preloadCoreScreens().catch(() => undefined)
-  }, [])
+  useEffect(() => void preload(coreScreens).then(() => performance.mark('core-screens-loaded')), [])
   return (
     <SignedInProvider>
       <Container links={mainLinks}>

@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { setMe, useSession } from '../../stores/session'
 import { callApi } from '../../utils/api'
 import { openSavedCache } from '../query/saved-cache'
-import { keepAppOffline } from './offline-copy'
 
 /** Onboarding or a restore may have been finished elsewhere, or just before the app was closed. */
 function catchUpWithAccount(): void {
@@ -21,7 +20,6 @@ export function AccountProvider({ accountId, children }: AccountProviderProps): 
     const [stopSaving, loaded] = openSavedCache(accountId)
     void loaded.then(() => setIsLoaded(true))
     catchUpWithAccount()
-    keepAppOffline()
     return stopSaving
   }, [accountId])
 

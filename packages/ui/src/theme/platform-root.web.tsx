@@ -2,23 +2,16 @@ import { Asset } from 'expo-asset'
 import { type ReactNode, useEffect } from 'react'
 import { mountAnnouncer } from '../announce.web'
 import { useUi } from '../context'
-import * as files from './font-files'
 import { palettes } from './palette'
-
-const DEVANAGARI = 'U+0900-097F,U+1CD0-1CFF,U+200C-200D,U+25CC,U+A8E0-A8FF'
+import { WEB_FONTS, type WebFont } from './web-fonts'
 
 /** A browser fetches a face only once it has text for it, and shows a system font meanwhile. */
-function face(family: string, weight: number, file: number, range = 'U+0-10FFFF'): string {
+function face([family, weight, range, file]: WebFont): string {
   return `@font-face{font-family:"${family}";font-weight:${weight};font-display:swap;
     src:url("${Asset.fromModule(file).uri}");unicode-range:${range}}`
 }
 
-const faces = [
-  face('Inter', 400, files.Inter_400Regular),
-  face('Inter', 700, files.Inter_700Bold),
-  face('Noto Sans Devanagari', 400, files.NotoSansDevanagari_400Regular, DEVANAGARI),
-  face('Noto Sans Devanagari', 700, files.NotoSansDevanagari_700Bold, DEVANAGARI),
-].join('')
+const faces = WEB_FONTS.map(face).join('')
 
 export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
   const { theme, language } = useUi()
