@@ -99,8 +99,9 @@ function Choices<Value>({
           {props.hint}
         </Text>
       ) : null}
-      <Layout gap='xs'>{options.map(renderOption)}</Layout>
+      {/* Under a long list of options, the error would be off the screen. */}
       <FieldError message={props.error} />
+      <Layout gap='xs'>{options.map(renderOption)}</Layout>
     </View>
   )
 }

@@ -24,7 +24,7 @@ type HeadingLink = { headingRef: Ref<View>; focusKey?: string | number }
 const INDENT = space.lg - space.xs
 
 export function ScreenHeader(props: ScreenHeaderProps & HeadingLink): ReactNode {
-  const titleWidth = Math.min(175 * useTextScale(), 240)
+  const titleWidth = Math.min(170 * useTextScale(), 240)
   const titles = (
     <>
       <Heading

@@ -9,11 +9,20 @@ type SpokenProps = {
   children: ReactNode
   style?: StyleProp<ViewStyle>
   contentStyle?: StyleProp<ViewStyle>
+  /** The app moves the focus to it. In a browser, a reader follows only to a role with a name. */
+  isFocusTarget?: boolean
   ref?: Ref<View>
 }
 
 /** Things that cannot be pressed, which a screen reader takes as one stop and one sentence. */
-export function Spoken({ label, children, style, contentStyle, ref }: SpokenProps): ReactNode {
+export function Spoken({
+  label,
+  children,
+  style,
+  contentStyle,
+  isFocusTarget,
+  ref,
+}: SpokenProps): ReactNode {
   // Browsers ignore a label on an element with no role, so there the sentence is unseen text.
   const isWeb = Platform.OS === 'web'
   return (
@@ -21,6 +30,7 @@ export function Spoken({ label, children, style, contentStyle, ref }: SpokenProp
       ref={ref}
       style={style}
       {...(isWeb ? {} : { accessible: true, 'aria-label': label })}
+      {...(isFocusTarget && webProps({ role: 'note', 'aria-label': label }))}
       {...useSpokenLanguage(label)}
       {...webProps({ dataSet: { ring: 'inside' } })}
     >

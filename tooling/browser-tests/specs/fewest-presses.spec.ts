@@ -83,10 +83,7 @@ test('with a screen reader, one finds and asks, and the other accepts, writes an
   )
   await doubleTap('heading, Tara, level 1')
   expect(await toButton()).toBe('button, Send buddy request')
-  await reader.activate()
-  await expect(asking.locator(':focus')).toContainText(
-    'Request sent. You can chat when Tara accepts.',
-  )
+  await doubleTap('note, Request sent. You can chat when Tara accepts.')
   expect(await toButton()).toBe('button, Cancel request to Tara')
 
   const asked = await openApp({ as: tara })

@@ -2,8 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 import { findLayoutFaults } from './layout-faults'
 
-/** What axe finds, with 7:1 contrast on. */
-export async function findAxeFaults(page: Page): Promise<string[]> {
+/** What axe finds, with 7:1 contrast on: by all its rules, or only by those named. */
+export async function findAxeFaults(page: Page, only?: string[]): Promise<string[]> {
   // Sending axe to the page costs more than running it, so that is done once.
   const isLoaded = await page.evaluate(() => 'axe' in window)
   const { violations } = await new AxeBuilder({ page, axeSource: isLoaded ? ';' : undefined })
@@ -11,6 +11,7 @@ export async function findAxeFaults(page: Page): Promise<string[]> {
     .setLegacyMode()
     .options({
       rules: { 'color-contrast-enhanced': { enabled: true } },
+      runOnly: only,
       reporter: 'no-passes',
     })
     .analyze()

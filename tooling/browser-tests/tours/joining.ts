@@ -8,7 +8,7 @@ import { TYPED } from './world'
 const HINDI_BASICS: Basics = {
   accountType: 'सदस्य',
   country: 'भारत',
-  city: ['नागपुर', 'नागपुर, महाराष्ट्र'],
+  city: ['लखनऊ', 'लखनऊ, उत्तर प्रदेश'],
   birthDate: ['५', 'मई', '१९९५'],
   name: 'किरण',
   gender: 'पुरुष',
@@ -75,16 +75,10 @@ export const joining: Tours = {
       await press(common.back)
       await title(page).filter({ hasNotText: step }).waitFor()
     }
-    await page.getByRole('radio', { name: profileFields.accountType.caregiver }).click()
-    await guide.skip(
-      'account-type',
-      'place',
-      'birth-date',
-      'name',
-      'gender',
-      'looking-for',
-      'interests',
+    await guide.step('account-type', () =>
+      page.getByRole('radio', { name: profileFields.accountType.caregiver }).click(),
     )
+    await guide.skip('place', 'birth-date', 'name', 'gender', 'looking-for', 'interests')
     await press(wards.add)
     await page.getByRole('textbox', { name: wards.form.name }).fill(TYPED.ward)
     await press(common.back)

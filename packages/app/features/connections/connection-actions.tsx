@@ -28,7 +28,7 @@ function Status({ message, isFresh, isDone }: StatusProps): ReactNode {
   useEffect(() => (isFresh ? whenSettled(() => focusOn(ref)) : undefined), [isFresh, message])
   const look = isDone ? ({ tone: 'success' } as const) : { icon: Clock }
   return (
-    <Spoken ref={ref} label={message}>
+    <Spoken isFocusTarget ref={ref} label={message}>
       <Banner isSilent {...look} message={message} />
     </Spoken>
   )

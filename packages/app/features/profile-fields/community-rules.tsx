@@ -8,6 +8,7 @@ import Lock from 'lucide-react-native/icons/lock'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
 
 const RULES = [
   ['kind', Heart],
@@ -20,8 +21,14 @@ const RULES = [
 
 export function CommunityRules(): ReactNode {
   const { t } = useTranslation()
+  const isWeb = Platform.OS === 'web'
   return (
-    <YStack>
+    // A Tab stop, because with nothing else to press a keyboard could not scroll the rules.
+    <YStack
+      role='group'
+      aria-label={t('settings.about.rulesTitle')}
+      tabIndex={isWeb ? 0 : undefined}
+    >
       {RULES.map(([rule, icon]) => {
         const title = t(`profileFields.rules.${rule}.title`)
         const text = t(`profileFields.rules.${rule}.text`)

@@ -1,0 +1,24 @@
+import { expect, test } from '@playwright/test'
+import { findAxeFaults } from '../support/accessibility'
+import { findLayoutFaults } from '../support/layout-faults'
+
+test('the checks of the tours find each fault that they are there for', async ({ page }) => {
+  await page.setContent(`<!doctype html><main style="height: 400px">
+    <button style="height: 30px">Small</button>
+    <p style="height: 8px; overflow: hidden">Hidden</p>
+    <p style="width: 50px; overflow-wrap: anywhere">Resources</p>
+    <p>Under</p><p style="margin-top: -34px">Over</p>
+    <p style="color: #666">Grey</p><p style="color: #bbb">Pale</p>
+  </main><div role="tablist" style="height: 50px; margin-top: -20px"></div>`)
+
+  expect(await page.evaluate(findLayoutFaults)).toEqual([
+    'under 48 px: Small',
+    'cut off: Hidden',
+    'broken in two: Resources',
+    'overlapping: Under and Over',
+    'the tab bar covers the screen',
+  ])
+  const found = (await findAxeFaults(page)).join('\n')
+  expect(found).toMatch(/^color-contrast-enhanced: .*Grey/m)
+  expect(found).toMatch(/^color-contrast: .*Pale/m)
+})
