@@ -5,7 +5,8 @@ const patience = {
   hookTimeout: 120_000,
   expect: { poll: { timeout: 20_000 } },
 }
-const server = { ...patience, include: ['apps/server/tests/*.test.ts'] }
+// Each file has a database of its own, so files may share a process and what it has loaded.
+const server = { ...patience, isolate: false, include: ['apps/server/tests/*.test.ts'] }
 const withCluster = { globalSetup: 'apps/server/tests/support/cluster-setup.ts' }
 
 export default defineConfig({

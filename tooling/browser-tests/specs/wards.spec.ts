@@ -1,7 +1,7 @@
 import { addWard, itemsOf } from '../../../apps/server/tests/support/safety'
 import { expect, test } from '../support/fixtures'
 import { LARGE_TEXT } from '../support/open-app'
-import { press, title } from '../support/page'
+import { goOffline, goOnline, press, title } from '../support/page'
 
 test('a caregiver adds, edits, searches for and removes a ward', async ({ server, openApp }) => {
   const caregiver = await server.join({ role: 'caregiver' })
@@ -69,4 +69,26 @@ test('with five wards no more can be added, and each can be edited, in Hindi at 
   await expect(page.getByRole('button', { name: 'व्यक्ति जोड़ें' })).toBeHidden()
   await edit.click()
   await expect(title(page)).toHaveText('अरुण की प्रोफ़ाइल बदलें')
+})
+
+test('a ward that was queued and then refused gives back what was typed', async ({
+  server,
+  openApp,
+}) => {
+  const caregiver = await server.join({ role: 'caregiver' })
+  const page = await openApp({ as: caregiver, path: '/wards' })
+  await press(page, 'Add a person')
+  await page.getByRole('textbox', { name: 'Their name' }).fill('Arun')
+  await page.getByRole('textbox', { name: 'Their age' }).fill('25')
+  await page.getByRole('radio', { name: 'Man', exact: true }).click()
+  await page.getByRole('checkbox', { name: 'I am their parent or guardian' }).click()
+  await goOffline(page)
+  await press(page, 'Save')
+  for (let count = 0; count < 5; count++) await addWard(caregiver)
+  await goOnline(page)
+
+  const notice = page.getByRole('dialog', { name: 'Your change was not saved' })
+  await expect(notice).toContainText('Arun')
+  await press(notice, 'OK')
+  await expect(notice).toBeHidden()
 })

@@ -18,6 +18,14 @@ const SUBJECTS: Record<string, Subject> = {
   'POST /reports': 'report',
 }
 
+const TYPED_FIELDS = ['displayName', 'name', 'bio', 'description', 'photoDescription', 'note']
+
+function typedIn({ input }: QueuedWrite): [field: string, text: string][] {
+  return Object.entries(input.body ?? {}).filter(
+    ([field, text]) => TYPED_FIELDS.includes(field) && text,
+  )
+}
+
 function dismiss(write: QueuedWrite): void {
   currentOutbox().discard(write.id)
   // Screens may still show the write as if it had been made.
@@ -32,17 +40,25 @@ export function RefusedWriteNotice(): ReactNode {
   )
   if (!write?.refusal) return null
   const close = (): void => dismiss(write)
+  const typed = typedIn(write)
 
   return (
     <Sheet
       key={write.id}
       isOpen
       title={t(`outbox.refused.${SUBJECTS[`${write.method} ${write.path}`] ?? 'change'}`)}
-      onClose={close}
+      // The text goes with the notice, so a stray press outside must not close it.
+      onClose={typed.length > 0 ? undefined : close}
       footer={<Button label={t('outbox.understood')} onPress={close} />}
     >
       <Text>{t('outbox.triedLater')}</Text>
       <Text>{errorMessage(new ApiError(write.refusal.code, write.refusal.fields))}</Text>
+      {typed.length > 0 && <Text>{t('outbox.keepWords')}</Text>}
+      {typed.map(([field, text]) => (
+        <Text key={field} isBold userSelect='text'>
+          {text}
+        </Text>
+      ))}
     </Sheet>
   )
 }

@@ -7,6 +7,7 @@ export const outbox = {
     change: 'Your change was not saved',
   },
   triedLater: 'It was waiting for a connection. We tried to send it, and that did not work.',
+  keepWords: 'This is what you wrote. To keep your words, copy them now.',
   stranded: {
     title: 'What you wrote was not sent',
     reason: 'You are no longer in that group. To keep your words, copy them now.',
