@@ -20,5 +20,5 @@ test('the checks of the tours find each fault that they are there for', async ({
   ])
   const found = (await findAxeFaults(page)).join('\n')
   expect(found).toMatch(/^color-contrast-enhanced: .*Grey/m)
-  expect(found).toMatch(/^color-contrast: .*Pale/m)
+  expect(found).toMatch(/^color-contrast-enhanced: .*Pale/m)
 })

@@ -21,9 +21,6 @@ const LOOKS: Record<Language, Look[]> = {
   ],
 }
 
-/** A theme changes no role or name, so the light looks get only the rules that depend on the look. */
-const LOOK_RULES = ['color-contrast', 'color-contrast-enhanced', 'scrollable-region-focusable']
-
 const KEY = new RegExp(`{{|\\b(${Object.keys(WORDS.en).join('|')})\\.[a-z]\\w+`)
 const ADDRESS = /\S+@\S+|https?:\S+/g
 /** Names that stay in Latin letters in Hindi. */
@@ -87,11 +84,7 @@ export async function inspect(
     if (wornLast.get(page) !== look) await wear(page, look)
     wornLast.set(page, look)
     const name = `${language}-${look.scale * 100}`
-    const rules = look.theme === 'light' ? LOOK_RULES : undefined
-    const found = [
-      ...(await findAxeFaults(page, rules)),
-      ...(await page.evaluate(findLayoutFaults)),
-    ]
+    const found = [...(await findAxeFaults(page)), ...(await page.evaluate(findLayoutFaults))]
     faults.push(...found.map((fault) => `${name}: ${fault}`))
     if (process.env.SCREENSHOTS) await screenshot(page, `${name}/${state}`)
   }
