@@ -10,7 +10,7 @@ import { createHub } from './realtime/hub'
 import { type AdapterFactory, createSocketServer, handleSockets } from './realtime/sockets'
 import { createScheduler } from './scheduler'
 
-export type AppOptions = Omit<Services, 'hub' | 'events'> & {
+type AppOptions = Omit<Services, 'hub' | 'events'> & {
   /** Joins this process to the others that share its database. */
   adapter?: AdapterFactory
 }

@@ -14,7 +14,7 @@ import { TAB_HOME } from '../navigation/routes'
 import { useHardwareBack } from '../navigation/use-hardware-back'
 import { useIsOnline } from '../stores/network'
 
-export type PageProps = Omit<ScreenProps, 'leading' | 'isActive' | 'isAboveTabBar'> & {
+type PageProps = Omit<ScreenProps, 'leading' | 'isActive' | 'isAboveTabBar'> & {
   /** What Back does, Android's too, when that is not leaving the screen: as in a form's steps. */
   onBack?: () => void
 }

@@ -12,7 +12,7 @@ import { useIsNarrow } from './theme/use-text-scale'
 import { Touchable } from './touchable'
 import { webProps } from './web-props'
 
-export type DrawerItem = {
+type DrawerItem = {
   key: string
   label: string
   icon: IconSource

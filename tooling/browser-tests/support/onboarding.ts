@@ -34,7 +34,7 @@ type GuideOptions = {
   inspect?: (step: Step) => Promise<void>
 }
 
-export type Guide = ReturnType<typeof guideThrough>
+type Guide = ReturnType<typeof guideThrough>
 
 /** Walks a newcomer through the screens. Each move waits for the heading to take the focus. */
 export function guideThrough(

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
-export type CalendarSettings = { locale: string; timeZone?: string; is24Hour?: boolean; now: Date }
+type CalendarSettings = { locale: string; timeZone?: string; is24Hour?: boolean; now: Date }
 
 export type Calendar = {
   /** Whole days from the instant's date to today's: 0 today, 1 yesterday. */

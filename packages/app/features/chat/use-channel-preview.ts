@@ -10,7 +10,7 @@ import { isClosed } from './use-is-closed'
 /** Enough for two lines. A screen reader would otherwise read a whole letter in the list. */
 const PREVIEW = /^.{0,100}[\p{L}\p{M}]{0,20}/u
 
-export type ChannelPreview = {
+type ChannelPreview = {
   text: string
   isLive: boolean
   /** What became of the reader's own last message. */

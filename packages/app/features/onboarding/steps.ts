@@ -41,7 +41,7 @@ export function stepsFor(role: Draft['role']): Step[] {
   })
 }
 
-export type Part = 'basics' | 'extras' | 'finish'
+type Part = 'basics' | 'extras' | 'finish'
 
 export function partOf(step: Step): Part {
   if (step in OPTIONAL_STEPS) return 'extras'
@@ -60,7 +60,7 @@ export function reachableStep(draft: Draft, wanted: Step): Step {
   return stepsFor(draft.role).find((step) => step === wanted || isOpen(step)) ?? 'preview'
 }
 
-export type RefusedAnswer = { step: Step; field: keyof Draft; code: string }
+type RefusedAnswer = { step: Step; field: keyof Draft; code: string }
 
 /** The earliest answer that the server refused, if it named one. */
 export function refusedAnswer(fields: FieldErrors): RefusedAnswer | undefined {

@@ -3,7 +3,7 @@ import type { View } from 'react-native'
 import { type FocusTarget, focusOn, whenSettled } from './focus'
 
 /** A screen, as far as focus is concerned. */
-export type FocusScope = { heading: RefObject<View | null>; isActive: boolean }
+type FocusScope = { heading: RefObject<View | null>; isActive: boolean }
 
 type Press = { target: FocusTarget; scope: FocusScope | null }
 
