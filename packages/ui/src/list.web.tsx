@@ -4,6 +4,18 @@ import type { ListProps } from './list'
 import { space } from './theme/metrics'
 import { useDrawnCount } from './use-drawn-count'
 
+const LONG_LIST = 24
+
+/**
+ * Navigators hide a screen with `display: none`, so Back would lay out every row again. This hides
+ * it just as fully, from the keyboard and screen readers too, and keeps its layout.
+ */
+const KEEP_LAYOUT = `@supports (content-visibility: hidden) {
+  [aria-hidden='true'][style*='display: none']:has([data-long-list]) {
+    display: flex !important; content-visibility: hidden; z-index: -1
+  }
+}`
+
 function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentSize.height - contentOffset.y < layoutMeasurement.height * 2
 }
@@ -39,6 +51,7 @@ export function List<Item>({ items, keyOf, renderItem, ...props }: ListProps<Ite
         </View>
       )}
       {props.footer}
+      {count > LONG_LIST && <style data-long-list>{KEEP_LAYOUT}</style>}
     </ScrollView>
   )
 }

@@ -1,9 +1,10 @@
 import { befriend } from '../../../apps/server/tests/support/people'
+import { messageBox } from '../support/chat'
 import { expect, test } from '../support/fixtures'
 
 const BUDDIES = 26
 
-test('every row of a long list reaches a screen reader and the keyboard, unscrolled', async ({
+test('every row of a long list reaches a screen reader and the keyboard, and none once covered', async ({
   server,
   openApp,
 }) => {
@@ -16,14 +17,28 @@ test('every row of a long list reaches a screen reader and the keyboard, unscrol
   await expect(rows).toHaveCount(BUDDIES)
 
   const devtools = await page.context().newCDPSession(page)
-  const { nodes } = await devtools.send('Accessibility.getFullAXTree')
-  const spoken = nodes.filter(
-    ({ role, name }) => role?.value === 'button' && /^Buddy/.test(name?.value),
-  )
-  expect(spoken).toHaveLength(BUDDIES)
+  const spokenRows = async () => {
+    const { nodes } = await devtools.send('Accessibility.getFullAXTree')
+    return nodes.filter(({ role, name }) => role?.value === 'button' && /^Buddy/.test(name?.value))
+  }
+  expect(await spokenRows()).toHaveLength(BUDDIES)
 
   await rows.first().focus()
   for (let presses = 1; presses < BUDDIES; presses++) await page.keyboard.press('Tab')
   await expect(rows.last()).toBeFocused()
   await expect(rows.last()).toBeInViewport()
+
+  await page.keyboard.press('Enter')
+  await messageBox(page).click()
+  expect(await spokenRows()).toEqual([])
+  const covered = page.locator('[aria-label="Chats"] button').last()
+  await covered.evaluate((row) => row.focus())
+  await expect(messageBox(page)).toBeFocused()
+
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(rows.last()).toBeFocused()
+  await expect(rows.last()).toBeInViewport()
+  await page.getByRole('tab', { name: 'Groups' }).click()
+  await page.getByRole('button', { name: 'New group' }).click()
+  expect(await spokenRows()).toEqual([])
 })
