@@ -78,6 +78,8 @@ export function Touchable({ role = 'button', ref, ...props }: TouchableProps): R
       {...useSpokenLanguage(props.label)}
       {...webProps({
         onKeyDown,
+        // As on a phone. The web's default holds the pressed look back for 50 ms.
+        delayPressIn: 0,
         tabIndex: props.isTabStop === false || props.isDisabled ? -1 : 0,
         'aria-current': props.isCurrent ? 'page' : undefined,
         dataSet: { ring: props.hasInnerRing ? 'inside' : undefined },
