@@ -34,8 +34,6 @@ type GuideOptions = {
   inspect?: (step: Step) => Promise<void>
 }
 
-type Guide = ReturnType<typeof guideThrough>
-
 /** Walks a newcomer through the screens. Each move waits for the heading to take the focus. */
 export function guideThrough(
   page: Page,
