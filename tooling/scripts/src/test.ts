@@ -1,5 +1,5 @@
 import { existsSync, mkdtempSync, readFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { availableParallelism, tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { build, SERVER_BUNDLE } from './built-server'
 import { installLine, type ProgramName, providePrograms } from './programs'
@@ -19,10 +19,12 @@ type Suite = { name: string; line: string; needs?: ProgramName[] }
 const reportPath = join(mkdtempSync(join(tmpdir(), 'saathi-tests-')), 'report')
 const report = (at: number): string => `${reportPath}-${at}.json`
 
+const BROWSER_WORKERS = Math.min(availableParallelism(), 6)
+
 const vitest = (projects: string[]): string =>
   `vitest run ${projects.map((name) => `--project ${name}`).join(' ')} --reporter=default --reporter=json --outputFile="$REPORT"`
 const playwright = (filter: string): string =>
-  `playwright test --config tooling/browser-tests --reporter=list,json ${filter}`
+  `playwright test --config tooling/browser-tests --reporter=list,json --workers=${BROWSER_WORKERS} ${filter}`
 
 const SUITES: Suite[] = [
   { name: 'Biome', line: 'biome ci --error-on-warnings' },

@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process'
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { brotliDecompressSync, gunzipSync } from 'node:zlib'
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest'
+import { createClient, ok } from '../support/client'
+import { saathi, scratchFolder } from '../support/command'
+import { createTestDatabase } from '../support/database'
+import { readEveryRow } from '../support/rows'
+import { setClock, startTestServer } from '../support/server'
+
+const HOME = join(import.meta.dirname, '../released')
+const releases = readdirSync(HOME).filter((name) => /^\d/.test(name))
+
+afterEach(() => vi.useRealTimers())
+
+describe.each(releases)('sample data stored by release %s', (release) => {
+  const path = (name) => join(HOME, release, name)
+
+  /** Every row is still there, and the people in it get every answer that they got then. */
+  async function expectWhole(env) {
+    const { madeAt, answers } = JSON.parse(readFileSync(path('answers.json'), 'utf8'))
+    setClock(madeAt)
+    const server = await startTestServer(env)
+    const close = vi.fn(server.close)
+    onTestFinished(() => close.mock.calls.length === 0 && close())
+    for (const { path, token, body } of answers) {
+      expect(await ok(createClient(server.url, () => token).get(path)), path).toMatchObject(body)
+    }
+    await close()
+
+    const now = await readEveryRow(env)
+    for (const table of gunzipSync(readFileSync(path('backup.gz')))
+      .toString()
+      .split('\ntable ')
+      .slice(1)) {
+      const [name, ...lines] = table.split('\n')
+      expect(now[name].length, name).toBeGreaterThanOrEqual(
+        lines.filter((line) => line.startsWith('{')).length,
+      )
+    }
+  }
+
+  it('opens whole as an embedded database', async () => {
+    const folder = scratchFolder()
+    execFileSync('tar', ['-x', '-C', folder], {
+      input: brotliDecompressSync(readFileSync(path('database.tar.br'))),
+    })
+    await expectWhole({ DATA_DIR: folder })
+  })
+
+  it('opens whole as a backup restored to PostgreSQL', async () => {
+    const { env } = await createTestDatabase()
+    expect((await saathi(['restore', path('backup.gz')], env)).status).toBe(0)
+    await expectWhole(env)
+  })
+})
