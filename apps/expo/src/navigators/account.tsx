@@ -3,6 +3,7 @@ import { keepAppOffline } from '@saathi/app/provider/account/offline-copy'
 import { SignedInProvider } from '@saathi/app/provider/signed-in'
 import { useSession } from '@saathi/app/stores/session'
 import { type ReactNode, useEffect } from 'react'
+import { Platform } from 'react-native'
 import { Container } from './container'
 import { DrawerNavigator } from './drawer'
 import { mainLinks } from './links'
@@ -19,6 +20,11 @@ async function preload(screens: LinkedScreen[]): Promise<void> {
   keepAppOffline()
 }
 
+/** For tools that drive a browser, and must know when they may cut its network. */
+function markCoreScreensLoaded(): void {
+  if (Platform.OS === 'web') performance.mark('core-screens-loaded')
+}
+
 function Gate({ name }: { name: keyof typeof gateScreens }): ReactNode {
   const screen = gateScreens[name]
   useEffect(() => void preload([screen]), [screen])
@@ -30,7 +36,7 @@ function Gate({ name }: { name: keyof typeof gateScreens }): ReactNode {
 }
 
 function Main(): ReactNode {
-  useEffect(() => void preload(coreScreens).then(() => performance.mark('core-screens-loaded')), [])
+  useEffect(() => void preload(coreScreens).then(markCoreScreensLoaded), [])
   return (
     <SignedInProvider>
       <Container links={mainLinks}>
