@@ -75,6 +75,9 @@ export async function inspect(
   names: string[] = [],
 ): Promise<void> {
   await expect(page.getByRole('progressbar')).toHaveCount(0)
+  await page.waitForFunction(
+    () => !document.getAnimations().some((each) => each instanceof CSSTransition),
+  )
   const faults = await findWordFaults(page, language, names)
   const isCovered = (await page.getByRole('dialog').count()) > 0
   if (!isCovered) await expect.soft(title(page), state).toHaveCount(1)

@@ -30,6 +30,7 @@ export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
         body { -webkit-font-smoothing: antialiased }
         button { text-align: start }
         h1, h2 { margin: 0 }
+        @media (prefers-reduced-motion) { [style*='transition'] { transition-duration: 0s !important } }
         input, textarea { scroll-margin-block: 2.5rem 4rem }
         html :focus-visible { outline: 3px solid ${accent}; outline-offset: 2px }
         html [data-ring='inside']:focus-visible { outline-offset: -3px }
