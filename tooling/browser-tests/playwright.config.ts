@@ -12,7 +12,6 @@ function findChromium(): string | undefined {
 export default defineConfig({
   testMatch: '{specs,acceptance}/*.spec.ts',
   forbidOnly: true,
-  workers: Number(process.env.BROWSER_WORKERS ?? 1),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
