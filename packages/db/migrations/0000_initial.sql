@@ -313,6 +313,7 @@ CREATE INDEX "moderation_actions_target_user_id_index" ON "moderation_actions" U
 CREATE INDEX "reports_reporter_id_target_user_id_index" ON "reports" USING btree ("reporter_id","target_user_id");--> statement-breakpoint
 CREATE INDEX "reports_target_user_id_created_at_index" ON "reports" USING btree ("target_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_state_created_at_id_index" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "grants_session_id_index" ON "grants" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint

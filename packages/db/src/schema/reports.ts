@@ -36,6 +36,7 @@ export const reports = pgTable(
     index().on(table.reporterId, table.targetUserId),
     index().on(table.targetUserId, table.createdAt),
     index().on(table.state, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
     unique('reports_once_per_client_id').on(table.reporterId, table.clientId),
   ],
 )
