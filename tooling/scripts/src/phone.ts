@@ -1,6 +1,10 @@
 import { spawn } from 'node:child_process'
-import { lanNetwork } from 'lan-network'
+import { createRequire } from 'node:module'
+import { resolve } from 'node:path'
 import { build, runServer } from './built-server'
+
+// lan-network can only be required, not imported.
+const { lanNetwork }: typeof import('lan-network') = createRequire(import.meta.url)('lan-network')
 
 // A phone reaches this computer over the local network, not on its loopback address.
 const { env } = process
@@ -13,9 +17,16 @@ await runServer()
 console.log(
   'Open the development build on a phone on the same network. docs/operating.md says how to make one.',
 )
-spawn('expo start --dev-client', {
-  cwd: 'apps/expo',
-  shell: true,
-  stdio: 'inherit',
-  env: { ...env, PORT: undefined, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: env.PUBLIC_URL },
-}).once('close', () => process.kill(process.pid, 'SIGTERM'))
+const expo = spawn(
+  process.execPath,
+  [resolve('node_modules/expo/bin/cli'), 'start', '--dev-client'],
+  {
+    cwd: 'apps/expo',
+    stdio: 'inherit',
+    env: { ...env, PORT: undefined, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: env.PUBLIC_URL },
+  },
+)
+
+// The two stop together.
+expo.once('close', () => process.kill(process.pid, 'SIGTERM'))
+process.once('exit', () => expo.kill())
