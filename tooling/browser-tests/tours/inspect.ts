@@ -9,15 +9,19 @@ import { TYPED } from './world'
 
 type Look = { theme: 'light' | 'dark'; scale: number }
 
-/** Every language meets every theme and size, and every theme every size, in four looks of eight. */
+const [first, second] = process.env.OTHER_LOOKS
+  ? (['light', 'dark'] as const)
+  : (['dark', 'light'] as const)
+
+/** Every language meets every theme and size in four looks of eight. `OTHER_LOOKS` runs the rest. */
 const LOOKS: Record<Language, Look[]> = {
   en: [
-    { theme: 'dark', scale: 1 },
-    { theme: 'light', scale: 2 },
+    { theme: first, scale: 1 },
+    { theme: second, scale: 2 },
   ],
   hi: [
-    { theme: 'light', scale: 1 },
-    { theme: 'dark', scale: 2 },
+    { theme: second, scale: 1 },
+    { theme: first, scale: 2 },
   ],
 }
 
